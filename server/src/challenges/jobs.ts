@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/queue';
+
+export const CHALLENGE_JOBS: Job[] = [];

@@ -1,0 +1,4 @@
+import type { ServerContext } from '../context';
+import type { App } from '../http/routes';
+
+export function registerLeaderboardRoutes(_app: App, _context: ServerContext): void {}

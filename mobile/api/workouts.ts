@@ -1,0 +1,76 @@
+import type { Page } from '@exerta/domain/schemas/common';
+import type { Timeline } from '@exerta/domain/schemas/timeline';
+import {
+  workoutSchema,
+  type RecentActivity,
+  type Workout,
+  type WorkoutDetail,
+  type WorkoutListQuery,
+  type WorkoutUpdate,
+} from '@exerta/domain/schemas/workout';
+import type { WorkoutUpload } from '@exerta/domain/schemas/workoutUpload';
+
+import type { Network } from '@/services/network';
+
+import { postUpload, type ApiClient } from './client';
+
+export type WorkoutFilter = Partial<Omit<WorkoutListQuery, 'cursor'>>;
+
+export const WORKOUT_KEYS = {
+  all: ['workouts'],
+  lists: ['workouts', 'list'],
+  recent: ['workouts', 'recent'],
+  getList: (filter: WorkoutFilter) => ['workouts', 'list', filter],
+  getSummary: (workoutId: string) => ['workouts', 'summary', workoutId],
+  getTimeline: (workoutId: string) => ['timelines', workoutId],
+} as const;
+
+export async function fetchWorkouts(
+  api: ApiClient,
+  params: Partial<WorkoutListQuery>,
+): Promise<Page<Workout>> {
+  return (await api.get<Page<Workout>>('/workouts', { params })).data;
+}
+
+export async function fetchRecentActivity(api: ApiClient): Promise<RecentActivity> {
+  return (await api.get<RecentActivity>('/workouts/recent')).data;
+}
+
+export async function fetchWorkoutSummary(api: ApiClient, workoutId: string): Promise<Workout> {
+  return (await api.get<Workout>(`/workouts/${workoutId}/summary`)).data;
+}
+
+export async function fetchTimeline(api: ApiClient, workoutId: string): Promise<Timeline> {
+  const { data } = await api.get<WorkoutDetail>(`/workouts/${workoutId}`);
+  return { samples: data.samples, laps: data.laps, pauses: data.pauses, targets: data.targets };
+}
+
+export async function uploadWorkout(
+  api: ApiClient,
+  network: Network,
+  upload: WorkoutUpload,
+): Promise<Workout> {
+  const responseBody = await postUpload(
+    api,
+    '/workouts',
+    network.createGzipBody(JSON.stringify(upload)),
+    {
+      'Content-Type': 'application/json',
+      'Content-Encoding': 'gzip',
+    },
+  );
+  // The phone's copy may be evicted after this, so a 200 from a proxy must not pass for the server's.
+  return workoutSchema.parse(responseBody);
+}
+
+export async function updateWorkout(
+  api: ApiClient,
+  workoutId: string,
+  update: WorkoutUpdate,
+): Promise<void> {
+  await api.patch(`/workouts/${workoutId}`, update);
+}
+
+export async function deleteWorkout(api: ApiClient, workoutId: string): Promise<void> {
+  await api.delete(`/workouts/${workoutId}`);
+}

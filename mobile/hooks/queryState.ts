@@ -1,0 +1,39 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+
+/** What a screen needs from a query. `data` is undefined until it has loaded once. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+export interface ListState<Item> extends QueryState<Item[]> {
+  hasNextPage: boolean;
+  loadNextPage: () => void;
+}
+
+/** Describes `query` with `items`, its pages after flattening and merging with the outbox. */
+export function buildListState<Item>(
+  query: UseInfiniteQueryResult,
+  items: Item[] | undefined,
+): ListState<Item> {
+  const { error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  return {
+    data: items,
+    error,
+    refetch,
+    hasNextPage,
+    loadNextPage() {
+      if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
+    },
+  };
+}
+
+/** Describes a list that loads all of its items at once. */
+export function buildSinglePageState<Item>({
+  data,
+  error,
+  refetch,
+}: QueryState<Item[]>): ListState<Item> {
+  return { data, error, refetch, hasNextPage: false, loadNextPage: () => undefined };
+}

@@ -1,0 +1,9 @@
+import type { Clock } from '@exerta/domain/clock';
+
+import type { Network } from './network';
+
+/** Everything that the app needs from the device. Each entry point passes its own. */
+export interface Services {
+  clock: Clock;
+  network: Network;
+}

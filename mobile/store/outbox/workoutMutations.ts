@@ -1,0 +1,130 @@
+import type { Workout, WorkoutUpdate } from '@exerta/domain/schemas/workout';
+import type { WorkoutUpload } from '@exerta/domain/schemas/workoutUpload';
+import { deriveWorkout } from '@exerta/domain/workout/deriveWorkout';
+
+import { ignoreNotFound, UserFacingError } from '@/api/errors';
+import { deleteWorkout, updateWorkout, uploadWorkout } from '@/api/workouts';
+import { getDeviceDate } from '@/helper/dates';
+
+import type { Account } from '../account';
+import {
+  markTimelineSynced,
+  readTimeline,
+  removeTimeline,
+  writeTimeline,
+} from '../timelineStorage';
+import { applyToCachedWorkouts } from './workoutCache';
+
+/** An upload without its timeline, which is too large for an outbox item. */
+type UploadFields = Omit<WorkoutUpload, 'samples' | 'laps' | 'pauses' | 'targets'>;
+
+export type WorkoutMutation = { resource: 'workout'; workoutId: string } & (
+  | { action: 'create'; workout: Workout; fields: UploadFields }
+  | { action: 'update'; update: WorkoutUpdate }
+  | { action: 'delete' }
+);
+
+/** Resolves once the workout is stored on the phone. Saving the same `upload.id` again is harmless. */
+export async function enqueueWorkoutCreate(
+  account: Account,
+  upload: WorkoutUpload,
+): Promise<Workout> {
+  const { workout, timeline } = deriveWorkout(upload, {
+    userId: account.userId,
+    localDate: getDeviceDate(upload.startedAt),
+    localHour: new Date(upload.startedAt).getHours(),
+  });
+  const { samples, laps, pauses, targets, ...fields } = upload;
+  await writeTimeline(account.storage, workout.id, timeline);
+  await enqueueWorkoutMutation(account, `Workout “${workout.title}”`, {
+    resource: 'workout',
+    action: 'create',
+    workoutId: workout.id,
+    workout,
+    fields,
+  });
+  return workout;
+}
+
+export function enqueueWorkoutUpdate(
+  account: Account,
+  workout: Workout,
+  update: WorkoutUpdate,
+): Promise<void> {
+  return enqueueWorkoutMutation(account, `Changes to “${workout.title}”`, {
+    resource: 'workout',
+    action: 'update',
+    workoutId: workout.id,
+    update,
+  });
+}
+
+export async function enqueueWorkoutDelete(account: Account, workout: Workout): Promise<void> {
+  // The delete would otherwise wait forever behind a refused create or edit.
+  const failedItem = account.outbox.items.find(
+    (item) => item.entityId === workout.id && item.failureMessage !== null,
+  );
+  if (failedItem) await account.outbox.discardItem(failedItem.id);
+  await enqueueWorkoutMutation(account, `Deleting “${workout.title}”`, {
+    resource: 'workout',
+    action: 'delete',
+    workoutId: workout.id,
+  });
+}
+
+export async function sendWorkoutMutation(
+  account: Account,
+  mutation: WorkoutMutation,
+): Promise<void> {
+  const { api, storage, queryClient } = account;
+  switch (mutation.action) {
+    case 'create':
+      await sendWorkout(account, mutation.fields);
+      break;
+    case 'update':
+      await updateWorkout(api, mutation.workoutId, mutation.update);
+      break;
+    case 'delete':
+      await deleteWorkout(api, mutation.workoutId).catch(ignoreNotFound);
+      await removeTimeline(storage, mutation.workoutId);
+      break;
+  }
+  await applyToCachedWorkouts(queryClient, mutation);
+  // Streak, leaderboard, challenges, badges, posts and reports all derive from workouts.
+  void queryClient.invalidateQueries();
+}
+
+export async function discardWorkoutMutation(
+  { storage }: Account,
+  mutation: WorkoutMutation,
+): Promise<void> {
+  if (mutation.action === 'create') await removeTimeline(storage, mutation.workoutId);
+}
+
+async function sendWorkout(
+  { api, storage, services }: Account,
+  fields: UploadFields,
+): Promise<void> {
+  const timeline = fields.source === 'manual' ? {} : await readTimeline(storage, fields.id);
+  if (!timeline) throw new UserFacingError('This recording could not be read from your phone.');
+  await uploadWorkout(api, services.network, { ...fields, ...timeline });
+  await markTimelineSynced(storage, {
+    workoutId: fields.id,
+    sampleCount: fields.durationSec,
+    storedAt: services.clock.now(),
+  });
+}
+
+function enqueueWorkoutMutation(
+  { outbox }: Account,
+  description: string,
+  mutation: WorkoutMutation,
+): Promise<void> {
+  return outbox.enqueueMutation({
+    mutation,
+    description,
+    entityId: mutation.workoutId,
+    isCreate: mutation.action === 'create',
+    parentIds: [],
+  });
+}

@@ -1,0 +1,8 @@
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+
+import { createApp } from './App';
+import { createDeviceServices } from './services/device';
+
+registerRootComponent(createApp(createDeviceServices()));

@@ -1,0 +1,16 @@
+import { BadgesScreen } from '@/pages/badges/BadgesScreen';
+import { ChallengeScreen } from '@/pages/challenges/ChallengeScreen';
+
+import { Stack } from '../stack';
+
+export type ChallengeParamList = {
+  Challenge: { challengeId: string };
+  Badges: undefined;
+};
+
+export const CHALLENGE_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="Challenge" component={ChallengeScreen} />
+    <Stack.Screen name="Badges" component={BadgesScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,20 @@
+import { createApp } from '@exerta/mobile/App';
+import { lazy, Suspense, type ReactNode } from 'react';
+
+import { DevPanel } from './panel/DevPanel';
+import { loadDevState } from './simulation';
+import { createStandInServices } from './standIns';
+
+const App = lazy(async () => {
+  await loadDevState();
+  return { default: createApp(createStandInServices()) };
+});
+
+export function DevApp(): ReactNode {
+  return (
+    <Suspense>
+      <App />
+      <DevPanel />
+    </Suspense>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Services } from '@exerta/mobile/services';
+
+import { simulatedClock } from '../simulation';
+import { simulatedNetwork } from './simulatedNetwork';
+
+export function createStandInServices(): Services {
+  return {
+    clock: simulatedClock,
+    network: simulatedNetwork,
+  };
+}

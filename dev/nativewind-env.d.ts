@@ -1,0 +1,1 @@
+/// <reference path="../mobile/nativewind-env.d.ts" />

@@ -1,0 +1,73 @@
+import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+
+import {
+  createDatabase,
+  getDevelopmentDatabaseUrl,
+  hasDatabase,
+} from '@exerta/server/test/databases';
+
+import { spawnExpo } from './expoProcess';
+import { seedDatabase } from './seed/seedDatabase';
+import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins';
+import { createDevServer } from './server/devServer';
+
+const API_PORT = 3000;
+const EXPO_PORT = 8081;
+
+async function main(): Promise<void> {
+  const databaseUrl = getDevelopmentDatabaseUrl();
+  if (!(await hasDatabase(databaseUrl))) await createDatabase(databaseUrl);
+
+  const lanAddress = getLanAddress();
+  const server = await createDevServer({
+    databaseUrl,
+    publicUrl: `http://${lanAddress}:${API_PORT}`,
+    mediaDirectory: path.join(__dirname, '.media'),
+    startTime: Date.now(),
+    onSignInCode: (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
+  });
+  await seedDatabase(server.context, Intl.DateTimeFormat().resolvedOptions().timeZone);
+  await server.app.listen({ host: '0.0.0.0', port: API_PORT });
+  printInstructions(lanAddress);
+
+  const expo = spawnExpo(['start', '--go', '--port', String(EXPO_PORT)], {
+    API_BASE_URL: server.context.config.PUBLIC_URL,
+    REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+  });
+  process.once('SIGINT', () => expo.kill());
+  process.once('SIGTERM', () => expo.kill());
+  await once(expo, 'exit');
+  await server.close();
+}
+
+/** `DEV_HOST` selects the address on a machine with several networks. */
+function getLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
+  const lanAddress = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
+  return process.env.DEV_HOST ?? lanAddress?.address ?? 'localhost';
+}
+
+function printInstructions(lanAddress: string): void {
+  const logins = Object.values(TEST_LOGINS).map(
+    ({ email, description }) => `  ${email.padEnd(20)}${description}`,
+  );
+  console.log(
+    [
+      '',
+      `Browser preview   http://localhost:${EXPO_PORT}`,
+      `Phone (Expo Go)   exp://${lanAddress}:${EXPO_PORT}`,
+      `API               http://${lanAddress}:${API_PORT}`,
+      '',
+      `Test logins, with the password ${TEST_PASSWORD}:`,
+      ...logins,
+      '',
+    ].join('\n'),
+  );
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

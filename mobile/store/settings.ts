@@ -20,6 +20,8 @@ const settingsSchema = z.object({
   walkingStrideM: strideSchema.catch(0.75),
   pairedMonitor: z.object({ id: z.string(), name: z.string() }).nullable().catch(null),
   hasSeenPushPrompt: z.boolean().catch(false),
+  /** Null until the account's badges have loaded once on this phone. */
+  seenBadgeCodes: z.array(z.string()).nullable().catch(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

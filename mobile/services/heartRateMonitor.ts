@@ -19,6 +19,8 @@ export interface MonitorConnection {
   batteryPct: number | null;
 }
 
+export const DISCONNECTED: MonitorConnection = { isConnected: false, batteryPct: null };
+
 export interface MonitorListener {
   onReading: (reading: HeartRateReading) => void;
   /** Receives the current state and every change. A connected monitor can still be silent. */

@@ -10,6 +10,7 @@ import type {
   PedometerAccess,
   StepReading,
 } from '../services/motionSensors';
+import type { SystemSettingsPage } from '../services/recordingServices';
 import type { Speech } from '../services/speech';
 
 class FakePedometer implements Pedometer {
@@ -96,6 +97,7 @@ class FakeBackgroundExecution implements BackgroundExecution {
 
 /** These fakes import neither Jest nor React Native, so they also run in plain Node. */
 export function createFakeRecordingServices(clock: Clock) {
+  const openedSettingsPages: SystemSettingsPage[] = [];
   return {
     heartRateMonitor: new FakeHeartRateMonitor(clock),
     location: new FakeLocationProvider(clock),
@@ -103,5 +105,7 @@ export function createFakeRecordingServices(clock: Clock) {
     barometer: new FakeBarometer(clock),
     speech: new FakeSpeech(),
     backgroundExecution: new FakeBackgroundExecution(),
+    openedSettingsPages,
+    openSystemSettings: async (page: SystemSettingsPage) => void openedSettingsPages.push(page),
   };
 }

@@ -5,10 +5,13 @@ import { Pressable } from '@exerta/mobile/components/ui/Pressable';
 import { SwitchRow } from '@exerta/mobile/components/ui/SwitchRow';
 import { FLOATING_SHADOW } from '@exerta/mobile/constants/theme';
 import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { networkStore, setOffline } from '../simulation';
 import { ClockControls } from './ClockControls';
+import { AccessControls, MonitorControls } from './SensorControls';
+import { SpokenPrompts } from './SpokenPrompts';
 
 export function DevPanel(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -38,10 +41,15 @@ export function DevPanel(): ReactNode {
           onPress={() => setIsOpen(false)}
         />
       }
-      className="absolute right-2 top-16 w-80 border border-border"
+      className="absolute right-2 top-16 max-h-[80%] w-80 border border-border"
       style={FLOATING_SHADOW}>
-      <SwitchRow title="Offline" value={isOffline} onChange={setOffline} />
-      <ClockControls />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
+        <SwitchRow title="Offline" value={isOffline} onChange={setOffline} />
+        <MonitorControls />
+        <ClockControls />
+        <AccessControls />
+        <SpokenPrompts />
+      </ScrollView>
     </Card>
   );
 }

@@ -1,0 +1,87 @@
+import { parseDecimal } from '@exerta/domain/parseDecimal';
+import { ChipGroup, type ChoiceProps } from '@exerta/mobile/components/ui/ChipGroup';
+import { SwitchRow } from '@exerta/mobile/components/ui/SwitchRow';
+import { Text } from '@exerta/mobile/components/ui/Text';
+import { TextField } from '@exerta/mobile/components/ui/TextField';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { sensorStore } from '../standIns/recording/sensorStore';
+
+const BLUETOOTH_OPTIONS = [
+  { value: 'ready', label: 'On' },
+  { value: 'off', label: 'Off' },
+  { value: 'denied', label: 'Denied' },
+] as const;
+
+const LOCATION_OPTIONS = [
+  { value: 'granted', label: 'On' },
+  { value: 'servicesOff', label: 'Off' },
+  { value: 'denied', label: 'Denied' },
+  { value: 'undetermined', label: 'Not asked' },
+  { value: 'approximate', label: 'Approximate' },
+] as const;
+
+const PEDOMETER_OPTIONS = [
+  { value: 'granted', label: 'On' },
+  { value: 'unavailable', label: 'Missing' },
+  { value: 'denied', label: 'Denied' },
+] as const;
+
+export function MonitorControls(): ReactNode {
+  const { isMonitorOn, fixedHr } = useStore(sensorStore);
+  return (
+    <>
+      <SwitchRow
+        title="Monitor"
+        value={isMonitorOn}
+        onChange={(isOn) => sensorStore.setState({ isMonitorOn: isOn })}
+      />
+      <TextField
+        label="Fixed heart rate"
+        placeholder="Varies as intervals"
+        unit="bpm"
+        inputMode="numeric"
+        maxLength={3}
+        value={fixedHr?.toString() ?? ''}
+        onChangeText={(text) => sensorStore.setState({ fixedHr: parseDecimal(text) })}
+      />
+    </>
+  );
+}
+
+export function AccessControls(): ReactNode {
+  const state = useStore(sensorStore);
+  return (
+    <>
+      <LabeledChips
+        label="Bluetooth"
+        options={BLUETOOTH_OPTIONS}
+        value={state.bluetoothStatus}
+        onChange={(bluetoothStatus) => sensorStore.setState({ bluetoothStatus })}
+      />
+      <LabeledChips
+        label="Location"
+        options={LOCATION_OPTIONS}
+        value={state.locationAccess}
+        onChange={(locationAccess) => sensorStore.setState({ locationAccess })}
+      />
+      <LabeledChips
+        label="Step counter"
+        options={PEDOMETER_OPTIONS}
+        value={state.pedometerAccess}
+        onChange={(pedometerAccess) => sensorStore.setState({ pedometerAccess })}
+      />
+    </>
+  );
+}
+
+function LabeledChips<Value>(props: ChoiceProps<Value>): ReactNode {
+  return (
+    <View>
+      <Text weight="semibold">{props.label}</Text>
+      <ChipGroup {...props} />
+    </View>
+  );
+}

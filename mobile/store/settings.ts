@@ -1,3 +1,4 @@
+import { ACTIVITY_TYPES } from '@exerta/domain/activity';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -19,6 +20,10 @@ const settingsSchema = z.object({
   runningStrideM: strideSchema.catch(1.05),
   walkingStrideM: strideSchema.catch(0.75),
   pairedMonitor: z.object({ id: z.string(), name: z.string() }).nullable().catch(null),
+  /** What Start workout preselects. */
+  lastActivity: z
+    .object({ type: z.enum(ACTIVITY_TYPES), indoor: z.boolean() })
+    .catch({ type: 'run', indoor: false }),
   hasSeenPushPrompt: z.boolean().catch(false),
   /** Null until the account's badges have loaded once on this phone. */
   seenBadgeCodes: z.array(z.string()).nullable().catch(null),

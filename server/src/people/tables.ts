@@ -16,7 +16,8 @@ export const follows = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
-    index().on(table.followeeId, table.createdAt),
+    index().on(table.followerId, table.createdAt, table.followeeId),
+    index().on(table.followeeId, table.createdAt, table.followerId),
   ],
 );
 

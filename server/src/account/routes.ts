@@ -1,8 +1,9 @@
 import { userSchema, userUpdateSchema } from '@exerta/domain/schemas/account';
 
 import type { ServerContext } from '../context';
+import { deleteAccount } from './deletion';
 import { getUser, updateUser } from './queries';
-import type { App } from '../http/routes';
+import { NO_CONTENT_RESPONSE, type App } from '../http/routes';
 
 export function registerAccountRoutes(app: App, { db, clock }: ServerContext): void {
   app.get('/me', { schema: { response: { 200: userSchema } } }, ({ user }) =>
@@ -17,4 +18,9 @@ export function registerAccountRoutes(app: App, { db, clock }: ServerContext): v
       return getUser(db, user.id, clock.now());
     },
   );
+
+  app.delete('/me', { schema: { response: NO_CONTENT_RESPONSE } }, async ({ user }, reply) => {
+    await deleteAccount(db, user.id);
+    return reply.status(204).send();
+  });
 }

@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import { createTextSchema } from './common';
 
-export const AGE_RANGE = { min: 13, max: 100 } as const;
+const AGE_RANGE = { min: 13, max: 100 } as const;
 export const WEIGHT_KG_RANGE = { min: 30, max: 300 } as const;
+export const RESTING_HR_RANGE = { min: 30, max: 110 } as const;
+export const MAX_HR_RANGE = { min: 100, max: 230 } as const;
 const MIN_HEART_RATE_RESERVE = 20;
 
 export const displayNameSchema = createTextSchema('Your name', 50).min(1, 'Enter your name.');
@@ -17,21 +19,24 @@ export const weightKgSchema = z
 
 export const restingHrSchema = z
   .int('Enter a resting heart rate between 30 and 110, as a whole number.')
-  .min(30)
-  .max(110);
+  .min(RESTING_HR_RANGE.min)
+  .max(RESTING_HR_RANGE.max);
 
 export const maxHrSchema = z
   .int('Enter a maximum heart rate between 100 and 230, as a whole number.')
-  .min(100)
-  .max(230);
+  .min(MAX_HR_RANGE.min)
+  .max(MAX_HR_RANGE.max);
+
+export function getBirthYearRange(currentYear: number): { min: number; max: number } {
+  return { min: currentYear - AGE_RANGE.max, max: currentYear - AGE_RANGE.min };
+}
 
 export function createBirthYearSchema(currentYear: number): z.ZodInt {
-  const minYear = currentYear - AGE_RANGE.max;
-  const maxYear = currentYear - AGE_RANGE.min;
+  const { min, max } = getBirthYearRange(currentYear);
   return z
-    .int(`Enter a birth year between ${minYear} and ${maxYear}. Exerta is for ages 13 to 100.`)
-    .min(minYear)
-    .max(maxYear);
+    .int(`Enter a birth year between ${min} and ${max}. Exerta is for ages 13 to 100.`)
+    .min(min)
+    .max(max);
 }
 
 export const HEART_RATE_RESERVE_MESSAGE = `Your maximum heart rate must be at least ${MIN_HEART_RATE_RESERVE} above your resting heart rate.`;

@@ -1,16 +1,22 @@
-import { create as createAxios, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import {
+  create as createAxios,
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+} from 'axios';
 
 import { getApiBaseUrl } from '@/constants/appConfig';
 
-import { getStatusCode, isNetworkError } from './errors';
+import { isNetworkError } from './errors';
 
 const TIMEOUT_MS = 10_000;
 
 export type ApiClient = AxiosInstance;
 
 interface ApiClientOptions {
-  /** A client keeps one token, so queued work can never be sent as another account. */
+  /** A client serves one account, so queued work can never be sent as another. */
   token?: string;
+  /** Called when the server refuses the client's current token. */
   onUnauthorized?: () => void;
   /** Called after every request with whether the server answered. */
   onRequestSettled: (hasResponse: boolean) => void;
@@ -24,8 +30,8 @@ export function createApiClient({
   const client = createAxios({
     baseURL: getApiBaseUrl(),
     timeout: TIMEOUT_MS,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
+  if (token) setApiToken(client, token);
   client.interceptors.response.use(
     (response) => {
       onRequestSettled(true);
@@ -33,11 +39,23 @@ export function createApiClient({
     },
     (error: unknown) => {
       onRequestSettled(!isNetworkError(error));
-      if (getStatusCode(error) === 401) onUnauthorized?.();
+      if (isCurrentTokenRefused(client, error)) onUnauthorized?.();
       throw error;
     },
   );
   return client;
+}
+
+export function setApiToken(api: ApiClient, token: string): void {
+  api.defaults.headers.common.Authorization = `Bearer ${token}`;
+}
+
+function isCurrentTokenRefused(api: ApiClient, error: unknown): boolean {
+  return (
+    isAxiosError(error) &&
+    error.response?.status === 401 &&
+    error.config?.headers.Authorization === api.defaults.headers.common.Authorization
+  );
 }
 
 /** Posts a large body. It times out after 10 s without progress, however long it takes in total. */

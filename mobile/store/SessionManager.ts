@@ -3,7 +3,7 @@ import type { Session } from '@exerta/domain/schemas/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand/vanilla';
 
-import { createApiClient } from '@/api/client';
+import { createApiClient, setApiToken } from '@/api/client';
 import type { Services } from '@/services';
 
 import { openAccount, type Account } from './account';
@@ -19,6 +19,8 @@ export type SessionState =
 /** Opens and closes the signed-in account, and remembers it across launches. */
 export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: 'loading' }));
+
+  private isRenewingToken = false;
 
   constructor(
     private readonly services: Services,
@@ -40,6 +42,24 @@ export class SessionManager {
     await this.openSession(session);
   }
 
+  /**
+   * Continues the open account with the token from `requestSession`, a call that revokes the
+   * current token. Until it settles, a 401 for another request does not end the session.
+   */
+  async renewToken(requestSession: () => Promise<Session>): Promise<void> {
+    this.isRenewingToken = true;
+    try {
+      const { token, user } = await requestSession();
+      const state = this.store.getState();
+      if (state.status !== 'signedIn' || state.account.userId !== user.id) return;
+      setApiToken(state.account.api, token);
+      this.store.setState({ ...state, token }, true);
+      await this.saveUser(user);
+    } finally {
+      this.isRenewingToken = false;
+    }
+  }
+
   async saveUser(user: User): Promise<void> {
     const state = this.store.getState();
     if (state.status !== 'signedIn' || state.account.userId !== user.id) return;
@@ -59,9 +79,10 @@ export class SessionManager {
       token,
       onRequestSettled: (isOnline) => this.connectivityStore.setState({ isOnline }),
       onUnauthorized: () => {
-        // A late 401 for an earlier token must not end the current session.
+        // A late 401 for an earlier session must not end the current one.
         const state = this.store.getState();
-        if (state.status === 'signedIn' && state.token === token) void this.endSession(user.email);
+        const isCurrentSession = state.status === 'signedIn' && state.account.api === api;
+        if (isCurrentSession && !this.isRenewingToken) void this.endSession(user.email);
       },
     });
     const account = await openAccount(user, api, this.services);

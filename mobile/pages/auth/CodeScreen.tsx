@@ -7,12 +7,12 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useToast } from '@/components/ui/Toast';
-import { useCodeSignIn, useRequestCode } from '@/hooks/useAuth';
+import { useCodeSignIn } from '@/hooks/useAuth';
 import type { ScreenProps } from '@/navigation/stack';
 
 import { AuthLayout } from './AuthLayout';
 import { CODE_FIELD, NEW_PASSWORD_FIELD } from './fieldProps';
+import { ResendCodeButton } from './ResendCodeButton';
 
 const optionalPasswordSchema = z
   .string()
@@ -21,22 +21,13 @@ const optionalPasswordSchema = z
 
 export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
   const { purpose, email } = route.params;
-  const { showSuccess, showError } = useToast();
   const signIn = useCodeSignIn();
-  const codeRequest = useRequestCode();
   const passwordSchema = purpose === 'resetPassword' ? newPasswordSchema : optionalPasswordSchema;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ code: signInCodeSchema, password: passwordSchema })),
     defaultValues: { code: '', password: '' },
   });
   const submitForm = handleSubmit((values) => signIn.mutate({ email, ...values }));
-
-  function resendCode(): void {
-    codeRequest.mutate(email, {
-      onSuccess: () => showSuccess('A new code is on its way.'),
-      onError: showError,
-    });
-  }
 
   return (
     <AuthLayout
@@ -69,12 +60,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
           onSubmitEditing={submitForm}
         />
       )}
-      <Button
-        variant="link"
-        label="Send a new code"
-        isLoading={codeRequest.isPending}
-        onPress={resendCode}
-      />
+      <ResendCodeButton email={email} />
     </AuthLayout>
   );
 }

@@ -5,10 +5,12 @@ import { VALID_HEART_RATE } from '../effort';
 export const MIN_WORKOUT_SEC = 60;
 export const MAX_WORKOUT_SEC = 24 * 3600;
 export const MAX_LAP_COUNT = 1000;
+export const MAX_DISTANCE_M = 5_000_000;
+export const MAX_STEP_COUNT = 1_000_000;
 
 export const effortSchema = z.int().min(0).max(100);
-export const distanceMSchema = z.number().min(0).max(5_000_000);
-export const stepCountSchema = z.int().min(0).max(1_000_000);
+export const distanceMSchema = z.number().min(0).max(MAX_DISTANCE_M);
+export const stepCountSchema = z.int().min(0).max(MAX_STEP_COUNT);
 
 /** Active seconds since the start of a workout; pauses do not count. */
 const activeSecondSchema = z.int().min(0).max(MAX_WORKOUT_SEC);

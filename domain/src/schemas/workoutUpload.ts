@@ -17,7 +17,7 @@ import {
   workoutTitleSchema,
 } from './workout';
 
-const EARLIEST_START_MS = Date.UTC(2000, 0, 1);
+export const EARLIEST_START_MS = Date.UTC(2000, 0, 1);
 
 export const WORKOUT_TOO_SHORT_MESSAGE =
   'This workout is too short to save. Workouts need at least a minute.';

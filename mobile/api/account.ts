@@ -11,3 +11,7 @@ export async function fetchUser(api: ApiClient): Promise<User> {
 export async function updateUser(api: ApiClient, update: UserUpdate): Promise<User> {
   return (await api.patch<User>('/me', update)).data;
 }
+
+export async function deleteUser(api: ApiClient): Promise<void> {
+  await api.delete('/me');
+}

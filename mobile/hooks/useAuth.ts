@@ -1,8 +1,11 @@
 import type { CodeVerification, PasswordSignIn } from '@exerta/domain/schemas/auth';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { requestCode, verifyCode, verifyPassword } from '@/api/auth';
+import { deleteUser } from '@/api/account';
+import { requestCode, revokeToken, verifyCode, verifyPassword } from '@/api/auth';
 
+import { useAccount } from './useAccount';
+import { useDiscardRecording } from './useRecorder';
 import { useRuntime } from './useRuntime';
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
@@ -22,5 +25,48 @@ export function usePasswordSignIn(): UseMutationResult<void, Error, PasswordSign
   return useMutation({
     mutationFn: async (body) =>
       sessionManager.startSession(await verifyPassword(anonymousApi, body)),
+  });
+}
+
+/** Sets a new password, which signs out every other phone and keeps this one signed in. */
+export function useChangePassword(): UseMutationResult<void, Error, Required<CodeVerification>> {
+  const { anonymousApi, sessionManager } = useRuntime();
+  const { outbox, queryClient } = useAccount();
+  return useMutation({
+    // A wrong code gets 401, which the account's client would take for a revoked token.
+    mutationFn: (body) => sessionManager.renewToken(() => verifyCode(anonymousApi, body)),
+    // Repeats the requests that were refused for the old token.
+    onSuccess() {
+      void outbox.flush();
+      void queryClient.invalidateQueries();
+    },
+  });
+}
+
+/** The returned function does not wait for the server, so it also works offline. */
+export function useSignOut(): () => Promise<void> {
+  const { sessionManager } = useRuntime();
+  const { api } = useAccount();
+  return () => {
+    revokeToken(api).catch((error) => console.warn('The server did not revoke the token', error));
+    return sessionManager.endSession();
+  };
+}
+
+/** Deletes the account on the server, and only then its records on this phone. */
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const { sessionManager } = useRuntime();
+  const { api, storage } = useAccount();
+  const discardRecording = useDiscardRecording();
+  return useMutation({
+    async mutationFn() {
+      await deleteUser(api);
+      try {
+        await discardRecording();
+        await storage.deletePermanently();
+      } finally {
+        await sessionManager.endSession();
+      }
+    },
   });
 }

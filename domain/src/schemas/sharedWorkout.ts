@@ -23,9 +23,16 @@ export const sharedWorkoutSchema = workoutSchema.pick({
 });
 export type SharedWorkout = z.infer<typeof sharedWorkoutSchema>;
 
+/** A difference between two measured values, which can exceed the range of either. */
+const offsetSchema = z.number().nullish();
+
 /** Its samples hold the route's shape centered on 0,0, never real coordinates. */
 export const sharedWorkoutDetailSchema = sharedWorkoutSchema.extend({
   ...timelineSchema.shape,
-  samples: z.array(sampleSchema.omit({ hr: true })),
+  samples: z.array(
+    sampleSchema
+      .omit({ hr: true })
+      .extend({ lat: offsetSchema, lon: offsetSchema, altM: offsetSchema }),
+  ),
 });
 export type SharedWorkoutDetail = z.infer<typeof sharedWorkoutDetailSchema>;

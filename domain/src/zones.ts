@@ -38,7 +38,7 @@ export function getZoneHeartRateRange(
   };
 }
 
-// Effort is rounded, so a value is reached half a point early.
-function getLowestHeartRate(effort: number, { restingHr, maxHr }: HeartRateProfile): number {
+/** Returns the lowest whole heart rate that reaches `effort`, which rounds up from half a point. */
+export function getLowestHeartRate(effort: number, { restingHr, maxHr }: HeartRateProfile): number {
   return restingHr + Math.ceil(((effort - 0.5) * (maxHr - restingHr)) / 100);
 }

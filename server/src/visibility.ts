@@ -17,6 +17,13 @@ export function canViewContent(viewerId: UserId, ownerId: UserId): SQL<boolean> 
   ))`;
 }
 
+/** The rule of `canViewContent` for a list: it finds the rows through an index on `ownerId`. */
+export function isVisibleOwner(viewerId: UserId, ownerId: UserId): SQL<boolean> {
+  return sql`${ownerId} = any(
+    array(select followee_id from follows where follower_id = ${viewerId}) || ${viewerId}::uuid
+  )`;
+}
+
 /** A person is visible unless either of the two has blocked the other. */
 export function canViewPerson(viewerId: UserId, personId: UserId): SQL<boolean> {
   return sql`${personId} not in (

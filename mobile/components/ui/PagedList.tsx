@@ -32,6 +32,7 @@ export function PagedList<Item>({
     <FlashList
       data={list.data}
       onEndReached={list.loadNextPage}
+      keyboardDismissMode="on-drag"
       // FlashList would otherwise hold the first row in position and hide a new one above it.
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={CardSeparator}

@@ -1,4 +1,5 @@
 import type { Account } from '../account';
+import { sendNudgeMutation, type NudgeMutation } from './nudgeMutations';
 import {
   discardWorkoutMutation,
   sendWorkoutMutation,
@@ -6,12 +7,14 @@ import {
 } from './workoutMutations';
 
 /** Every write that works offline. These are stored on the phone, so their shapes must stay readable. */
-export type Mutation = WorkoutMutation;
+export type Mutation = WorkoutMutation | NudgeMutation;
 
 export function sendMutation(account: Account, mutation: Mutation): Promise<void> {
   switch (mutation.resource) {
     case 'workout':
       return sendWorkoutMutation(account, mutation);
+    case 'nudge':
+      return sendNudgeMutation(account, mutation);
   }
 }
 

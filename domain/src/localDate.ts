@@ -29,6 +29,10 @@ export function getWeekdayIndex(date: LocalDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
 
+export function getWeekdayName(date: LocalDate): string {
+  return WEEKDAY_NAMES[getWeekdayIndex(date)] ?? '';
+}
+
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
   return addDays(date, -getWeekdayIndex(date));

@@ -11,6 +11,17 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+/** Returns the first item with the highest value, or null when `items` is empty. */
+export function findMaxBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): Item | null {
+  return items.reduce<Item | null>(
+    (maxItem, item) => (maxItem === null || getValue(item) > getValue(maxItem) ? item : maxItem),
+    null,
+  );
+}
+
 export function calculateSum(values: readonly number[]): number {
   return sumBy(values, (value) => value);
 }

@@ -1,5 +1,6 @@
 import { FakeClock } from '@exerta/domain/test/FakeClock';
 
+import { FakeImageSharing } from './FakeImageSharing';
 import { FakeNetwork } from './FakeNetwork';
 import { createFakeRecordingServices } from './fakeRecordingServices';
 
@@ -7,6 +8,7 @@ export function createFakeServices() {
   const clock = new FakeClock();
   return {
     clock,
+    imageSharing: new FakeImageSharing(),
     network: new FakeNetwork(),
     recording: createFakeRecordingServices(clock),
   };

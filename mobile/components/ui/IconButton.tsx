@@ -4,12 +4,18 @@ import { tv } from 'tailwind-variants';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 
-const ICON_COLORS = { card: 'text', raised: 'text', primary: 'onPrimary', plain: 'muted' } as const;
+const ICON_COLORS = {
+  card: 'text',
+  raised: 'text',
+  primary: 'onPrimary',
+  plain: 'muted',
+  hero: 'white',
+} as const;
 
 const getIconButtonClasses = tv({
   base: 'h-11 w-11 items-center justify-center rounded-full',
   variants: {
-    variant: { card: 'bg-card', raised: 'bg-raised', primary: 'bg-primary', plain: '' },
+    variant: { card: 'bg-card', raised: 'bg-raised', primary: 'bg-primary', plain: '', hero: '' },
     isDisabled: { true: 'opacity-40' },
   },
 });

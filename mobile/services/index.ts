@@ -1,6 +1,8 @@
 import type { Clock } from '@exerta/domain/clock';
+import type { ComponentType } from 'react';
 
 import type { ImageSharing } from './imageSharing';
+import type { DateTimePickerProps } from './dateTimePicker';
 import type { Network } from './network';
 import type { RecordingServices } from './recordingServices';
 
@@ -8,6 +10,7 @@ import type { RecordingServices } from './recordingServices';
 export interface Services {
   clock: Clock;
   imageSharing: ImageSharing;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   network: Network;
   recording: RecordingServices;
 }

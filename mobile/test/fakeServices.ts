@@ -1,6 +1,7 @@
 import { FakeClock } from '@exerta/domain/test/FakeClock';
 
 import { FakeImageSharing } from './FakeImageSharing';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeNetwork } from './FakeNetwork';
 import { createFakeRecordingServices } from './fakeRecordingServices';
 
@@ -9,6 +10,7 @@ export function createFakeServices() {
   return {
     clock,
     imageSharing: new FakeImageSharing(),
+    DateTimePicker: FakeDateTimePicker,
     network: new FakeNetwork(),
     recording: createFakeRecordingServices(clock),
   };

@@ -4,11 +4,13 @@ import { simulatedClock } from '../simulation';
 import { previewImageSharing } from './previewImageSharing';
 import { simulatedRecordingServices } from './recording';
 import { simulatedNetwork } from './simulatedNetwork';
+import { TextDateTimePicker } from './TextDateTimePicker';
 
 export function createStandInServices(): Services {
   return {
     clock: simulatedClock,
     imageSharing: previewImageSharing,
+    DateTimePicker: TextDateTimePicker,
     network: simulatedNetwork,
     recording: simulatedRecordingServices,
   };

@@ -1,5 +1,6 @@
 import type { Services } from '..';
 import { deviceImageSharing } from './deviceImageSharing';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceNetwork } from './deviceNetwork';
 import { deviceRecordingServices } from './recording';
 
@@ -7,6 +8,7 @@ export function createDeviceServices(): Services {
   return {
     clock: Date,
     imageSharing: deviceImageSharing,
+    DateTimePicker: DeviceDateTimePicker,
     network: deviceNetwork,
     recording: deviceRecordingServices,
   };

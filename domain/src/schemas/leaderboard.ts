@@ -21,6 +21,7 @@ export type LeaderboardEntry = z.infer<typeof leaderboardEntrySchema>;
 export const leaderboardSchema = z.object({
   localDate: localDateSchema.describe('The caller’s current date.'),
   currentUser: standingSchema,
+  followingCount: z.int().describe('How many people the caller follows.'),
   items: z.array(leaderboardEntrySchema),
   nextCursor: z.string().nullable(),
 });

@@ -7,10 +7,11 @@ import { z } from 'zod';
 
 import { publicUserColumns, users } from '../account/tables';
 import type { Database } from '../db/connection';
+import { getOnlyRow } from '../db/rows';
 import { buildPage, decodeCursor } from '../http/pagination';
 import { hasFinishedProfile } from '../people/queries';
+import { follows } from '../people/tables';
 import { canViewPerson } from '../visibility';
-import { dailyTotals } from '../workouts/tables';
 
 const scoreCursorSchema = z.tuple([z.int(), idSchema]);
 
@@ -18,8 +19,6 @@ interface RankedScore {
   score: number;
   rank: number;
 }
-
-const NO_STANDING: Standing = { rank: null, effortPoints: 0 };
 
 export async function getLeaderboard(
   db: Database,
@@ -51,19 +50,24 @@ export async function getLeaderboard(
 
   const viewerQuery = db
     .select({
-      score: sql`viewer.leaderboard_score`.mapWith(Number),
-      rank: sql`(
-        select count(*) + 1 from ${scores} as scores where score > viewer.leaderboard_score
-      )`.mapWith(Number),
+      score: sql`coalesce(viewer.score, 0)`.mapWith(Number),
+      rank: sql`(select count(*) + 1 from ${scores} as scores where scores.score > viewer.score)`.mapWith(
+        Number,
+      ),
+      followingCount: db.$count(follows, eq(follows.followerId, viewerId)),
     })
-    .from(sql`${dailyTotals} as viewer`)
-    .where(sql`viewer.user_id = ${viewerId} and viewer.local_date = ${localDate}`);
+    .from(
+      sql`(select (
+        select leaderboard_score from daily_totals where user_id = ${viewerId} and local_date = ${localDate}
+      ) as score) as viewer`,
+    );
 
-  const [entryRows, [viewerRow]] = await Promise.all([entryQuery, viewerQuery]);
+  const [entryRows, viewerRow] = await Promise.all([entryQuery, viewerQuery.then(getOnlyRow)]);
   const { items, nextCursor } = buildPage(entryRows, limit, ({ score, user }) => [score, user.id]);
   return {
     localDate,
-    currentUser: viewerRow ? convertToStanding(viewerRow) : NO_STANDING,
+    currentUser: convertToStanding(viewerRow),
+    followingCount: viewerRow.followingCount,
     items: items.map((row) => ({ user: row.user, ...convertToStanding(row) })),
     nextCursor,
   };
@@ -96,5 +100,5 @@ function isBelowCursor(cursor: string | undefined): SQL | undefined {
 }
 
 function convertToStanding({ score, rank }: RankedScore): Standing {
-  return score === 0 ? NO_STANDING : { rank, effortPoints: convertScoreToPoints(score) };
+  return { rank: score > 0 ? rank : null, effortPoints: convertScoreToPoints(score) };
 }

@@ -1,5 +1,44 @@
+import { formatCount, MISSING_VALUE } from '@exerta/domain/format';
+import { calculateRankFraction, formatRank } from '@exerta/domain/rank';
+import type { Leaderboard } from '@exerta/domain/schemas/leaderboard';
 import type { ReactNode } from 'react';
 
+import { RingTile } from '@/components/RingTile';
+import { useLeaderboard } from '@/hooks/useLeaderboard';
+import { useOpenTab } from '@/navigation/useOpenTab';
+
+interface RankContent {
+  fraction: number;
+  value: string;
+  label: string;
+}
+
 export function RankTile(): ReactNode {
-  return null;
+  const openTab = useOpenTab();
+  const { list, firstPage } = useLeaderboard('friends');
+  const content = firstPage
+    ? describeRank(firstPage)
+    : describeMissingRank(list.error ? 'Rank didn’t load' : 'Rank today');
+  return (
+    <RingTile
+      icon="trophy"
+      color="zone1"
+      {...content}
+      onPress={() => openTab({ screen: 'Community', params: { section: 'leaderboard' } })}
+    />
+  );
+}
+
+function describeRank({ currentUser: { rank }, followingCount }: Leaderboard): RankContent {
+  if (rank === null) return describeMissingRank('No rank yet');
+  const participantCount = followingCount + 1;
+  return {
+    fraction: calculateRankFraction(rank, participantCount),
+    value: formatRank(rank),
+    label: followingCount === 0 ? 'Rank today' : `of ${formatCount(participantCount, 'friend')}`,
+  };
+}
+
+function describeMissingRank(label: string): RankContent {
+  return { fraction: 0, value: MISSING_VALUE, label };
 }

@@ -1,0 +1,48 @@
+import type {
+  Leaderboard,
+  LeaderboardEntry,
+  LeaderboardScope,
+} from '@exerta/domain/schemas/leaderboard';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { fetchLeaderboard } from '@/api/leaderboard';
+import { CURSOR_PAGING } from '@/api/paging';
+import { getDeviceDate } from '@/helper/dates';
+
+import { buildListState, type ListState } from './queryState';
+import { useAccount } from './useAccount';
+import { useCurrentMinute } from './useClock';
+
+interface LeaderboardState {
+  list: ListState<LeaderboardEntry>;
+  /** Undefined until today's ranking has loaded. */
+  firstPage: Leaderboard | undefined;
+}
+
+/** Returns today's ranking. A cached ranking of an earlier date counts as not loaded. */
+export function useLeaderboard(scope: LeaderboardScope): LeaderboardState {
+  const { api } = useAccount();
+  const currentMinute = useCurrentMinute();
+  const query = useInfiniteQuery({
+    queryKey: ['leaderboard', scope],
+    queryFn: ({ pageParam }) => fetchLeaderboard(api, scope, pageParam),
+    ...CURSOR_PAGING,
+  });
+  const { data, refetch } = query;
+  const isExpired = data?.pages.some((page) => page.localDate < getDeviceDate(currentMinute));
+
+  // Repeats each minute, because the phone can reach midnight before the server does.
+  useEffect(() => {
+    if (isExpired) void refetch({ cancelRefetch: false });
+  }, [isExpired, currentMinute, refetch]);
+
+  if (isExpired) {
+    return {
+      list: { ...buildListState<LeaderboardEntry>(query, undefined), hasNextPage: false },
+      firstPage: undefined,
+    };
+  }
+  const entries = data?.pages.flatMap((page) => page.items);
+  return { list: buildListState(query, entries), firstPage: data?.pages[0] };
+}

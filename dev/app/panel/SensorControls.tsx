@@ -3,11 +3,12 @@ import { ChipGroup, type ChoiceProps } from '@exerta/mobile/components/ui/ChipGr
 import { SwitchRow } from '@exerta/mobile/components/ui/SwitchRow';
 import { Text } from '@exerta/mobile/components/ui/Text';
 import { TextField } from '@exerta/mobile/components/ui/TextField';
+import { focusManager } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { sensorStore } from '../standIns/recording/sensorStore';
+import { sensorStore, type SensorState } from '../standIns/recording/sensorStore';
 
 const BLUETOOTH_OPTIONS = [
   { value: 'ready', label: 'On' },
@@ -59,22 +60,28 @@ export function AccessControls(): ReactNode {
         label="Bluetooth"
         options={BLUETOOTH_OPTIONS}
         value={state.bluetoothStatus}
-        onChange={(bluetoothStatus) => sensorStore.setState({ bluetoothStatus })}
+        onChange={(bluetoothStatus) => changeAccess({ bluetoothStatus })}
       />
       <LabeledChips
         label="Location"
         options={LOCATION_OPTIONS}
         value={state.locationAccess}
-        onChange={(locationAccess) => sensorStore.setState({ locationAccess })}
+        onChange={(locationAccess) => changeAccess({ locationAccess })}
       />
       <LabeledChips
         label="Step counter"
         options={PEDOMETER_OPTIONS}
         value={state.pedometerAccess}
-        onChange={(pedometerAccess) => sensorStore.setState({ pedometerAccess })}
+        onChange={(pedometerAccess) => changeAccess({ pedometerAccess })}
       />
     </>
   );
+}
+
+function changeAccess(update: Partial<SensorState>): void {
+  sensorStore.setState(update);
+  // The app reads access again, as it does when the user returns from the system settings.
+  focusManager.onFocus();
 }
 
 function LabeledChips<Value>(props: ChoiceProps<Value>): ReactNode {

@@ -1,0 +1,53 @@
+import { TEST_LOGINS } from '@exerta/dev/seed/testLogins';
+
+import { expect, test } from './fixtures';
+import { pairMonitor, setSensorAccess } from '../support/recording';
+
+test('Start workout and pairing', async ({ app, captureScreen }) => {
+  await app.openAs(TEST_LOGINS.runner);
+  await setSensorAccess(app, 'Location', 'Not asked');
+  await app.openQuickAction('Start workout');
+  await captureScreen('start-unpaired');
+
+  await app.pressButton('Pair a monitor');
+  await captureScreen('monitor-scan');
+
+  await app.pressButton('Pair Simulated monitor');
+  await expect(app.getByText('Connected and ready')).toBeVisible();
+  await captureScreen('monitor-paired');
+
+  await app.pressButton('Done');
+  await app.pressButton('Location: Allow');
+  await expect(app.getByText('GPS ready')).toBeVisible();
+  await app.chooseOption('Zone 4, Hard');
+  await captureScreen('start');
+
+  await app.pressButton(/^Follow a plan/);
+  await captureScreen('start-plans');
+
+  await app.pressButton(/^10K tempo builder/);
+  await app.getByRole('button', /^Warm-up jog/).scrollIntoViewIfNeeded();
+  await captureScreen('start-plan');
+
+  await app.pressButton(/^Warm-up jog/);
+  await captureScreen('start-plan-steps');
+});
+
+test('Start workout without sensors', async ({ app, captureScreen }) => {
+  await app.openAs(TEST_LOGINS.newcomer);
+  await app.openQuickAction('Start workout');
+  await pairMonitor(app);
+  await setSensorAccess(app, 'Location', 'Approximate');
+  await setSensorAccess(app, 'Step counter', 'Missing');
+  await captureScreen('start-location-problem');
+
+  await setSensorAccess(app, 'Bluetooth', 'Off');
+  await captureScreen('start-bluetooth-off');
+
+  await setSensorAccess(app, 'Bluetooth', 'Denied');
+  await app.pressButton('Change monitor');
+  await captureScreen('monitor-denied');
+
+  await app.pressButton('Open simulation');
+  await captureScreen('simulation-panel');
+});

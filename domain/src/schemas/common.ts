@@ -45,11 +45,14 @@ export function countCharacters(text: string): number {
   return [...text].length;
 }
 
-/** Returns a schema for typed text: trimmed, and without NUL, which PostgreSQL cannot store. */
+/** NUL and unpaired surrogates. With the `u` flag, a pair is one code point and does not match. */
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+
+/** Returns a schema for typed text: trimmed, and without characters that PostgreSQL rejects. */
 export function createTextSchema(fieldLabel: string, maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite((text) => text.replaceAll('\0', '').trim())
+    .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, '').trim())
     .refine(
       (text) => countCharacters(text) <= maxLength,
       `${fieldLabel} can have at most ${formatNumber(maxLength)} characters.`,

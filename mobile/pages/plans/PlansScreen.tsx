@@ -14,10 +14,11 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { usePlans } from '@/hooks/usePlans';
 import { useUser } from '@/hooks/useUser';
+import type { ScreenProps } from '@/navigation/stack';
 
 import { PlanChart } from './PlanChart';
 
-export function PlansScreen(): ReactNode {
+export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactNode {
   const { email } = useUser();
   const list = usePlans();
   return (
@@ -31,7 +32,8 @@ export function PlansScreen(): ReactNode {
           <EmptyState
             icon="clipboard-outline"
             title="No plans yet"
-            message={`A plan gives you a target effort for each exercise. Plans are bought on the Exerta website, and appear here when you sign in with the same email address. You’re signed in as ${email}.`}
+            message={`A plan gives you a target effort for each exercise. Plans bought on the Exerta website with ${email} appear here after you sign in.`}
+            action={{ label: 'Train without a plan', onPress: () => navigation.navigate('StartWorkout') }}
           />
         }
       />

@@ -81,7 +81,7 @@ export function AudioPromptsScreen(): ReactNode {
                 icon="pulse"
                 iconColor="zone4Text"
                 title="Zone changes"
-                subtitle="After 10 seconds in a new zone"
+                subtitle="After 10 seconds in a zone"
                 value={hasZonePrompts}
                 onChange={(value) => saveUpdate({ hasZonePrompts: value })}
               />

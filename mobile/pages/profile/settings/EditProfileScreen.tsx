@@ -1,7 +1,7 @@
 import { WEIGHT_UNITS } from '@exerta/domain/units';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -20,7 +20,9 @@ export function EditProfileScreen(): ReactNode {
   const { form, preview } = useProfileForm(units);
   const { control } = form;
   const { value: sex, onChange: setSex } = useController({ control, name: 'sex' }).field;
-  const numberField = { control, inputMode: 'numeric', className: 'flex-1' } as const;
+  const hasLargeText = useWindowDimensions().fontScale > 1.1;
+  const pairClassName = hasLargeText ? 'gap-3' : 'flex-row gap-3';
+  const numberField = { control, inputMode: 'numeric', className: hasLargeText ? '' : 'flex-1' } as const;
 
   return (
     <SettingsForm
@@ -35,7 +37,7 @@ export function EditProfileScreen(): ReactNode {
         </Text>
         <SegmentedControl label="Sex" options={SEX_OPTIONS} value={sex} onChange={setSex} />
       </View>
-      <View className="flex-row gap-3">
+      <View className={pairClassName}>
         <FormTextField {...numberField} name="birthYear" label="Birth year" />
         <FormTextField
           {...numberField}
@@ -45,7 +47,7 @@ export function EditProfileScreen(): ReactNode {
           unit={WEIGHT_UNITS[units].symbol}
         />
       </View>
-      <View className="flex-row gap-3">
+      <View className={pairClassName}>
         <FormTextField {...numberField} name="restingHr" label="Resting heart rate" unit="bpm" />
         <FormTextField
           {...numberField}

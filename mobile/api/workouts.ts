@@ -1,4 +1,6 @@
+import type { LocalDate } from '@exerta/domain/localDate';
 import type { Page } from '@exerta/domain/schemas/common';
+import type { SharedWorkoutDetail } from '@exerta/domain/schemas/sharedWorkout';
 import type { Timeline } from '@exerta/domain/schemas/timeline';
 import {
   workoutSchema,
@@ -16,6 +18,11 @@ import { postUpload, type ApiClient } from './client';
 
 export type WorkoutFilter = Partial<Omit<WorkoutListQuery, 'cursor'>>;
 
+export interface WorkoutPage extends Page<Workout> {
+  /** The date at which the next page continues. Local changes to `items` do not move it. */
+  cursorDate: LocalDate | null;
+}
+
 export const WORKOUT_KEYS = {
   all: ['workouts'],
   lists: ['workouts', 'list'],
@@ -23,13 +30,16 @@ export const WORKOUT_KEYS = {
   getList: (filter: WorkoutFilter) => ['workouts', 'list', filter],
   getSummary: (workoutId: string) => ['workouts', 'summary', workoutId],
   getTimeline: (workoutId: string) => ['timelines', workoutId],
+  getShared: (workoutId: string) => ['shared-workouts', workoutId],
 } as const;
 
 export async function fetchWorkouts(
   api: ApiClient,
   params: Partial<WorkoutListQuery>,
-): Promise<Page<Workout>> {
-  return (await api.get<Page<Workout>>('/workouts', { params })).data;
+): Promise<WorkoutPage> {
+  const { data: page } = await api.get<Page<Workout>>('/workouts', { params });
+  const lastDate = page.items.at(-1)?.localDate ?? null;
+  return { ...page, cursorDate: page.nextCursor === null ? null : lastDate };
 }
 
 export async function fetchRecentActivity(api: ApiClient): Promise<RecentActivity> {
@@ -43,6 +53,13 @@ export async function fetchWorkoutSummary(api: ApiClient, workoutId: string): Pr
 export async function fetchTimeline(api: ApiClient, workoutId: string): Promise<Timeline> {
   const { data } = await api.get<WorkoutDetail>(`/workouts/${workoutId}`);
   return { samples: data.samples, laps: data.laps, pauses: data.pauses, targets: data.targets };
+}
+
+export async function fetchSharedWorkout(
+  api: ApiClient,
+  workoutId: string,
+): Promise<SharedWorkoutDetail> {
+  return (await api.get<SharedWorkoutDetail>(`/workouts/${workoutId}`)).data;
 }
 
 export async function uploadWorkout(

@@ -1,4 +1,6 @@
 import { MINUTE_MS } from '@exerta/domain/clock';
+import type { LocalDate } from '@exerta/domain/localDate';
+import type { SharedWorkoutDetail } from '@exerta/domain/schemas/sharedWorkout';
 import type { Timeline } from '@exerta/domain/schemas/timeline';
 import type { RecentActivity, Workout } from '@exerta/domain/schemas/workout';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
@@ -7,6 +9,7 @@ import { useMemo } from 'react';
 import { CURSOR_PAGING } from '@/api/paging';
 import {
   fetchRecentActivity,
+  fetchSharedWorkout,
   fetchTimeline,
   fetchWorkouts,
   fetchWorkoutSummary,
@@ -18,6 +21,7 @@ import {
   applyWorkoutMutations,
   findCachedWorkout,
   matchesFilter,
+  type WorkoutPages,
 } from '@/store/outbox/workoutCache';
 import type { WorkoutMutation } from '@/store/outbox/workoutMutations';
 import { markTimelineSynced, readTimeline, writeTimeline } from '@/store/timelineStorage';
@@ -26,32 +30,62 @@ import { buildListState, type ListState, type QueryState } from './queryState';
 import { useAccount } from './useAccount';
 import { useOutboxItems } from './useOutbox';
 
-// Each hook returns the server's data with the changes in the outbox applied.
+/** Samples are too large to compare, to persist with the other queries or to keep in memory. */
+const SAMPLE_QUERY_OPTIONS = {
+  gcTime: MINUTE_MS,
+  structuralSharing: false,
+  meta: { isPersisted: false },
+};
 
+export interface WorkoutListState extends ListState<Workout> {
+  /** Workouts of this date or earlier may not be loaded yet. Null once the list is complete. */
+  cursorDate: LocalDate | null;
+}
+
+// The user's own workouts are the server's data with the changes in the outbox applied.
+
+/**
+ * Only the unfiltered list is kept. A filtered list shows the matching part of it until the server
+ * answers, so it works offline and is never older than the unfiltered one.
+ */
 export function useWorkoutList({
   type,
   startDate,
   endDate,
   limit,
-}: WorkoutFilter = {}): ListState<Workout> {
-  const { api } = useAccount();
+}: WorkoutFilter = {}): WorkoutListState {
+  const { api, queryClient } = useAccount();
   const mutations = usePendingWorkoutMutations();
   const filter = useMemo(
     () => ({ type, startDate, endDate, limit }),
     [type, startDate, endDate, limit],
   );
+  const isFiltered = Object.values(filter).some((value) => value !== undefined);
   const query = useInfiniteQuery({
     queryKey: WORKOUT_KEYS.getList(filter),
     queryFn: ({ pageParam }) => fetchWorkouts(api, { ...filter, cursor: pageParam }),
     ...CURSOR_PAGING,
+    ...(isFiltered && { gcTime: 0, meta: { isPersisted: false } }),
   });
+  const pages = (query.data ?? queryClient.getQueryData<WorkoutPages>(WORKOUT_KEYS.getList({})))
+    ?.pages;
   const workouts = useMemo(() => {
-    const syncedWorkouts = query.data?.pages.flatMap((page) => page.items) ?? [];
+    const syncedWorkouts = pages?.flatMap((page) => page.items) ?? [];
     return applyWorkoutMutations(syncedWorkouts, mutations).filter((workout) =>
       matchesFilter(workout, filter),
     );
-  }, [query.data, mutations, filter]);
-  return buildListState(query, query.data || workouts.length > 0 ? workouts : undefined);
+  }, [pages, mutations, filter]);
+
+  const cursorDate = (pages ? pages.at(-1)?.cursorDate : workouts[0]?.localDate) ?? null;
+  if (query.data) return { ...buildListState(query, workouts), cursorDate };
+
+  const isComplete = pages !== undefined && cursorDate === null;
+  return {
+    ...buildListState(query, isComplete || workouts.length > 0 ? workouts : undefined),
+    hasNextPage: !isComplete && workouts.length > 0,
+    loadNextPage: () => void query.refetch(),
+    cursorDate,
+  };
 }
 
 export function useRecentActivity(): QueryState<RecentActivity> {
@@ -91,11 +125,21 @@ export function useWorkoutTimeline(workoutId: string): QueryState<Timeline> {
   return useQuery({
     queryKey: WORKOUT_KEYS.getTimeline(workoutId),
     queryFn: () => loadTimeline(account, workoutId),
-    // A timeline never changes, and has its own storage because of its size.
+    // A timeline never changes.
     staleTime: 'static',
-    gcTime: MINUTE_MS,
-    structuralSharing: false,
-    meta: { isPersisted: false },
+    ...SAMPLE_QUERY_OPTIONS,
+  });
+}
+
+/** Returns a workout that another user attached to a post. */
+export function useSharedWorkout(workoutId: string): QueryState<SharedWorkoutDetail> {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: WORKOUT_KEYS.getShared(workoutId),
+    queryFn: () => fetchSharedWorkout(api, workoutId),
+    ...SAMPLE_QUERY_OPTIONS,
+    // Its author can withdraw it at any time.
+    gcTime: 0,
   });
 }
 

@@ -42,13 +42,13 @@ export async function readTimeline(
   const index = await storage.readJson<TimelineIndex>(`timelines/${workoutId}/index`);
   if (!index) return null;
   const { chunkCount, ...intervals } = index;
-  const samples: Sample[] = [];
+  const chunks: Sample[][] = [];
   for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex += 1) {
     const chunk = await storage.readJson<Sample[]>(`timelines/${workoutId}/${chunkIndex}`);
     if (!chunk) return null;
-    samples.push(...chunk);
+    chunks.push(chunk);
   }
-  return { ...intervals, samples };
+  return { ...intervals, samples: chunks.flat() };
 }
 
 export async function removeTimeline(storage: AccountStorage, workoutId: string): Promise<void> {

@@ -1,12 +1,11 @@
-import type { Page } from '@exerta/domain/schemas/common';
 import type { RecentActivity, Workout } from '@exerta/domain/schemas/workout';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
-import { WORKOUT_KEYS, type WorkoutFilter } from '@/api/workouts';
+import { WORKOUT_KEYS, type WorkoutFilter, type WorkoutPage } from '@/api/workouts';
 
 import type { WorkoutMutation } from './workoutMutations';
 
-type WorkoutPages = InfiniteData<Page<Workout>>;
+export type WorkoutPages = InfiniteData<WorkoutPage>;
 
 /**
  * Returns `workouts` as they are after `mutations`, newest first. Workouts are matched by ID, so a
@@ -42,7 +41,7 @@ export function matchesFilter(
 
 /**
  * Applies an acknowledged mutation to the cached queries before it leaves the outbox, so screens
- * stay right even if the connection drops before they refetch. Readers apply each list's filter.
+ * stay right even if the connection drops before they refetch. Readers filter and sort each list.
  */
 export async function applyToCachedWorkouts(
   queryClient: QueryClient,
@@ -67,10 +66,11 @@ export async function applyToCachedWorkouts(
     (list) =>
       list && {
         ...list,
-        pages: list.pages.map((page) => ({
-          ...page,
-          items: applyWorkoutMutations(page.items, [mutation]),
-        })),
+        pages: list.pages.map((page, pageIndex) =>
+          mutation.action === 'create' && pageIndex > 0
+            ? page
+            : { ...page, items: applyWorkoutMutations(page.items, [mutation]) },
+        ),
       },
   );
 }

@@ -34,15 +34,24 @@ export async function enqueueWorkoutCreate(
     localDate: getDeviceDate(upload.startedAt),
     localHour: new Date(upload.startedAt).getHours(),
   });
+  const isQueued = account.outbox.items.some((item) => item.entityId === workout.id);
+  if (isQueued) return workout;
+
   const { samples, laps, pauses, targets, ...fields } = upload;
-  await writeTimeline(account.storage, workout.id, timeline);
-  await enqueueWorkoutMutation(account, `Workout “${workout.title}”`, {
-    resource: 'workout',
-    action: 'create',
-    workoutId: workout.id,
-    workout,
-    fields,
-  });
+  try {
+    await writeTimeline(account.storage, workout.id, timeline);
+    await enqueueWorkoutMutation(account, `Workout “${workout.title}”`, {
+      resource: 'workout',
+      action: 'create',
+      workoutId: workout.id,
+      workout,
+      fields,
+    });
+  } catch (error) {
+    // Without an outbox item, nothing would ever evict the chunks that were written.
+    await removeTimeline(account.storage, workout.id);
+    throw error;
+  }
   return workout;
 }
 
@@ -59,12 +68,13 @@ export function enqueueWorkoutUpdate(
   });
 }
 
+/**
+ * Discards the workout's queued changes, so a refused one cannot block the delete. The delete is
+ * sent even after a discarded create, whose response may have been lost.
+ */
 export async function enqueueWorkoutDelete(account: Account, workout: Workout): Promise<void> {
-  // The delete would otherwise wait forever behind a refused create or edit.
-  const failedItem = account.outbox.items.find(
-    (item) => item.entityId === workout.id && item.failureMessage !== null,
-  );
-  if (failedItem) await account.outbox.discardItem(failedItem.id);
+  const queuedItems = account.outbox.items.filter((item) => item.entityId === workout.id);
+  for (const item of queuedItems) await account.outbox.discardItem(item.id);
   await enqueueWorkoutMutation(account, `Deleting “${workout.title}”`, {
     resource: 'workout',
     action: 'delete',

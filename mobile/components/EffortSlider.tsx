@@ -41,6 +41,7 @@ export function EffortSlider({ value, onChange }: EffortSliderProps): ReactNode 
           onPress={() => onChange(value - 1)}
         />
         <Text
+          testID="effort-value"
           variant="hero"
           color={getZoneTextColor(zone)}
           isTabular

@@ -29,10 +29,11 @@ interface WorkoutRowProps {
     | 'zoneSec'
   >;
   onPress: () => void;
+  className?: string;
 }
 
 /** A workout as a row inside a card or a sheet. */
-export function WorkoutRow({ workout, onPress }: WorkoutRowProps): ReactNode {
+export function WorkoutRow({ workout, onPress, className = '' }: WorkoutRowProps): ReactNode {
   const { units } = useUser();
   const today = useToday();
   const details = [
@@ -42,7 +43,7 @@ export function WorkoutRow({ workout, onPress }: WorkoutRowProps): ReactNode {
   if (workout.distanceM) details.push(joinQuantity(formatDistance(workout.distanceM, units, 1)));
 
   return (
-    <Pressable onPress={() => onPress()} className="flex-row items-center gap-3">
+    <Pressable onPress={() => onPress()} className={`flex-row items-center gap-3 ${className}`}>
       <ActivityTile type={workout.type} />
       <View className="flex-1">
         <View className="flex-row items-baseline gap-1">

@@ -3,6 +3,9 @@ import { findExtent } from '@exerta/domain/workout/series';
 
 import { getEffortColor, type ColoredPoint } from './coloredLines';
 
+/** More points than this add no visible detail on a phone. */
+export const MAX_ROUTE_POINT_COUNT = 800;
+
 /** Leaves room for the line's width and a marker. */
 const PADDING = 10;
 

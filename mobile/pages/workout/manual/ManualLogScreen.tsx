@@ -1,5 +1,123 @@
+import type { ActivityType } from '@exerta/domain/activity';
+import { formatPoints, MISSING_VALUE } from '@exerta/domain/format';
+import { DISTANCE_UNITS } from '@exerta/domain/units';
+import { hasDistance } from '@exerta/domain/workout/manualLog';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-export function ManualLogScreen(): ReactNode {
-  return null;
+import { ActivityTypePicker } from '@/components/ActivityTypePicker';
+import { EffortSlider } from '@/components/EffortSlider';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Stat } from '@/components/ui/Stat';
+import { useUser } from '@/hooks/useUser';
+import type { ScreenProps } from '@/navigation/stack';
+
+import { StartTimeField } from './StartTimeField';
+import { useManualLogForm } from './useManualLogForm';
+
+const LOCATION_OPTIONS = [
+  { value: false, label: 'Outdoor' },
+  { value: true, label: 'Indoor' },
+];
+const NUMBER_FIELD = {
+  keyboardType: 'decimal-pad',
+  selectTextOnFocus: true,
+  maxLength: 7,
+} as const;
+const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+export function ManualLogScreen({ navigation }: ScreenProps<'ManualLog'>): ReactNode {
+  const { units } = useUser();
+  const { form, values, startTime, effortPoints, isSaving, saveError, submitForm } =
+    useManualLogForm((workoutId) => navigation.replace('WorkoutReview', { workoutId }));
+  const { control, setValue, formState } = form;
+
+  function changeType(type: ActivityType): void {
+    setValue('type', type, CHANGE_OPTIONS);
+    if (hasDistance(type)) return;
+    setValue('distance', '', CHANGE_OPTIONS);
+    setValue('indoor', true, CHANGE_OPTIONS);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Log a workout" />}
+      hasSyncBanner={false}
+      footer={
+        <>
+          <ErrorBanner error={saveError} />
+          <View className="flex-row items-center gap-5">
+            <Stat
+              label="Effort points"
+              value={effortPoints === null ? MISSING_VALUE : formatPoints(effortPoints)}
+              isTabular
+            />
+            <Button
+              label="Save workout"
+              isLoading={isSaving}
+              onPress={submitForm}
+              className="flex-1"
+            />
+          </View>
+        </>
+      }>
+      <ScrollContent>
+        <ActivityTypePicker value={values.type} onChange={changeType} />
+        <SegmentedControl
+          label="Location"
+          options={LOCATION_OPTIONS}
+          value={values.indoor}
+          onChange={(indoor) => setValue('indoor', indoor, CHANGE_OPTIONS)}
+        />
+        <Card title="How hard was it?">
+          <EffortSlider
+            value={values.effort}
+            onChange={(effort) => setValue('effort', effort, CHANGE_OPTIONS)}
+          />
+        </Card>
+        <Card>
+          <View className="flex-row gap-2">
+            <FormTextField
+              {...NUMBER_FIELD}
+              control={control}
+              name="hours"
+              label="Hours"
+              placeholder="0"
+              className="flex-1"
+            />
+            <FormTextField
+              {...NUMBER_FIELD}
+              control={control}
+              name="minutes"
+              label="Minutes"
+              placeholder="0"
+              className="flex-1"
+            />
+          </View>
+          {hasDistance(values.type) && (
+            <FormTextField
+              {...NUMBER_FIELD}
+              control={control}
+              name="distance"
+              label="Distance"
+              placeholder="Optional"
+              unit={DISTANCE_UNITS[units].symbol}
+            />
+          )}
+          <StartTimeField
+            value={startTime}
+            onChange={(time) => setValue('startTime', time, CHANGE_OPTIONS)}
+            errorMessage={formState.errors.startTime?.message}
+          />
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,71 @@
+import { workoutUpdateSchema, type Workout } from '@exerta/domain/schemas/workout';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useUpdateWorkout } from '@/hooks/useWorkoutMutations';
+import { useWorkout } from '@/hooks/useWorkouts';
+import type { ScreenProps } from '@/navigation/stack';
+
+/** Opens from the review, which has already loaded the workout. */
+export function EditWorkoutScreen({ route }: ScreenProps<'EditWorkout'>): ReactNode {
+  const { data: workout } = useWorkout(route.params.workoutId);
+  return workout && <EditWorkoutForm workout={workout} />;
+}
+
+function EditWorkoutForm({ workout }: { workout: Workout }): ReactNode {
+  const navigation = useNavigation();
+  const update = useUpdateWorkout(workout);
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(workoutUpdateSchema),
+    defaultValues: { title: workout.title, notes: workout.notes ?? '' },
+  });
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+
+  function closeForm(): void {
+    disableDiscardGuard();
+    navigation.goBack();
+  }
+  const submitForm = handleSubmit(({ title, notes }) =>
+    update.mutate({ title, notes: notes || null }, { onSuccess: closeForm }),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Edit workout" />}
+      hasSyncBanner={false}
+      footer={
+        <>
+          <ErrorBanner error={update.error} />
+          <Button label="Save changes" isLoading={update.isPending} onPress={submitForm} />
+        </>
+      }>
+      <ScrollContent>
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('notes')}
+        />
+        <FormTextField
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="How did it feel?"
+          hint="Only you can see your notes."
+          multiline
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

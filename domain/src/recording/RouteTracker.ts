@@ -1,0 +1,77 @@
+import type { ActivityType } from '../activity';
+import { SECOND_MS } from '../clock';
+import { calculateDistanceM, type Coordinate } from '../geo';
+import { clamp } from '../math';
+import type { TimedValue } from './timedValues';
+
+const MAX_SPEED_MPS = 12;
+const MAX_CONFIRMED_RIDE_SPEED_MPS = 35;
+const REPORTED_SPEED_TOLERANCE = 1.5;
+
+/** This many consecutive rejected fixes that agree with each other replace the last position. */
+const RELOCATION_FIX_COUNT = 10;
+
+interface Fix extends Coordinate {
+  activeMs: number;
+  speedMps: number | null;
+}
+
+/** An accepted fix. `value` is the cumulative distance in meters. */
+export type TrackPoint = Coordinate & TimedValue;
+
+/** Sums the distance between fixes, which must be added in order of time, and drops jumps. */
+export class RouteTracker {
+  readonly points: TrackPoint[] = [];
+  private segmentStartIndex = 0;
+  private rejectedFixes: Fix[] = [];
+
+  constructor(private readonly type: ActivityType) {}
+
+  /** Makes the next fix add no distance. */
+  startSegment(): void {
+    this.segmentStartIndex = this.points.length;
+    this.rejectedFixes = [];
+  }
+
+  addFix(fix: Fix): void {
+    const lastPoint = this.points.at(-1);
+    if (!lastPoint || this.points.length === this.segmentStartIndex) {
+      this.acceptFix(fix, lastPoint?.value ?? 0);
+    } else if (this.isJump(lastPoint, fix)) {
+      this.rejectFix(fix);
+    } else {
+      this.acceptFix(fix, lastPoint.value + calculateDistanceM(lastPoint, fix));
+    }
+  }
+
+  private acceptFix({ lat, lon, activeMs }: Fix, distanceM: number): void {
+    this.points.push({ lat, lon, activeMs, value: distanceM });
+    this.rejectedFixes = [];
+  }
+
+  private rejectFix(fix: Fix): void {
+    const previousFix = this.rejectedFixes.at(-1);
+    if (previousFix && this.isJump(previousFix, fix)) this.rejectedFixes = [];
+    this.rejectedFixes.push(fix);
+    if (this.rejectedFixes.length === RELOCATION_FIX_COUNT) this.relocateRoute(this.rejectedFixes);
+  }
+
+  private relocateRoute(fixes: Fix[]): void {
+    // A segment with fewer fixes than contradict it was wrong, and would distort the map.
+    const segmentLength = this.points.length - this.segmentStartIndex;
+    if (segmentLength < fixes.length) this.points.splice(this.segmentStartIndex);
+    this.startSegment();
+    fixes.forEach((fix) => this.addFix(fix));
+  }
+
+  private isJump(start: Fix | TrackPoint, end: Fix): boolean {
+    const durationSec = (end.activeMs - start.activeMs) / SECOND_MS;
+    return calculateDistanceM(start, end) > this.getMaxSpeedMps(end) * durationSec;
+  }
+
+  /** A descent on a bicycle exceeds `MAX_SPEED_MPS`, so the receiver's own speed can confirm it. */
+  private getMaxSpeedMps({ speedMps }: Fix): number {
+    if (this.type !== 'cycle' || !speedMps) return MAX_SPEED_MPS;
+    return clamp(speedMps * REPORTED_SPEED_TOLERANCE, MAX_SPEED_MPS, MAX_CONFIRMED_RIDE_SPEED_MPS);
+  }
+}

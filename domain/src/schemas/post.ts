@@ -7,6 +7,7 @@ import { routeShapeSchema } from '../workout/routeShape';
 
 export const MAX_POST_LENGTH = 1000;
 export const MAX_PHOTO_COUNT = 4;
+export const TOO_MANY_PHOTOS_MESSAGE = `A post can have at most ${MAX_PHOTO_COUNT} photos.`;
 
 const postKindSchema = z.enum(['workout', 'photo', 'status', 'question']);
 export type PostKind = z.infer<typeof postKindSchema>;
@@ -15,29 +16,30 @@ export const postTextSchema = createTextSchema('A post', MAX_POST_LENGTH);
 
 interface PostContent {
   text: string;
-  photoCount: number;
+  photos: unknown[];
   workoutId: string | null;
 }
 
-export function selectPostKind(
-  { photoCount, workoutId }: PostContent,
-  isQuestion: boolean,
-): PostKind {
+export function selectPostKind({
+  isQuestion,
+  photos,
+  workoutId,
+}: PostContent & { isQuestion: boolean }): PostKind {
   if (isQuestion) return 'question';
   if (workoutId !== null) return 'workout';
-  return photoCount > 0 ? 'photo' : 'status';
+  return photos.length > 0 ? 'photo' : 'status';
 }
 
 /** Returns the message for a post that lacks what its `kind` needs, or null for a complete one. */
 export function describeMissingContent(
   kind: PostKind,
-  { text, photoCount, workoutId }: PostContent,
+  { text, photos, workoutId }: PostContent,
 ): string | null {
   switch (kind) {
     case 'workout':
       return workoutId === null ? 'Choose a workout to share.' : null;
     case 'photo':
-      return photoCount === 0 ? 'Add a photo to share.' : null;
+      return photos.length === 0 ? 'Add a photo to share.' : null;
     case 'question':
       return text === '' ? 'Write your question.' : null;
     case 'status':
@@ -50,14 +52,11 @@ export const newPostSchema = z
     id: idSchema,
     kind: postKindSchema,
     text: postTextSchema.default(''),
-    photoUrls: z
-      .array(z.string())
-      .max(MAX_PHOTO_COUNT, `A post can have at most ${MAX_PHOTO_COUNT} photos.`)
-      .default([]),
+    photoUrls: z.array(z.string()).max(MAX_PHOTO_COUNT, TOO_MANY_PHOTOS_MESSAGE).default([]),
     workoutId: idSchema.nullable().default(null),
   })
   .superRefine(({ kind, text, photoUrls, workoutId }, context) => {
-    const message = describeMissingContent(kind, { text, photoCount: photoUrls.length, workoutId });
+    const message = describeMissingContent(kind, { text, photos: photoUrls, workoutId });
     if (message !== null) context.addIssue(message);
   });
 export type NewPost = z.infer<typeof newPostSchema>;

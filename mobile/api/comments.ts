@@ -1,0 +1,24 @@
+import { commentSchema, type Comment } from '@exerta/domain/schemas/comment';
+import type { Page } from '@exerta/domain/schemas/common';
+
+import type { ApiClient } from './client';
+import type { Cursor } from './paging';
+
+export async function fetchComments(
+  api: ApiClient,
+  postId: string,
+  cursor: Cursor,
+): Promise<Page<Comment>> {
+  return (await api.get<Page<Comment>>(`/posts/${postId}/comments`, { params: { cursor } })).data;
+}
+
+export async function createComment(
+  api: ApiClient,
+  { id, postId, text }: Comment,
+): Promise<Comment> {
+  return commentSchema.parse((await api.post(`/posts/${postId}/comments`, { id, text })).data);
+}
+
+export async function deleteComment(api: ApiClient, commentId: string): Promise<void> {
+  await api.delete(`/comments/${commentId}`);
+}

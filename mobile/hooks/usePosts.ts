@@ -1,0 +1,111 @@
+import type { Comment } from '@exerta/domain/schemas/comment';
+import type { Post } from '@exerta/domain/schemas/post';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { fetchComments } from '@/api/comments';
+import { ignoreNotFound } from '@/api/errors';
+import { CURSOR_PAGING } from '@/api/paging';
+import { fetchPost, fetchPosts, POST_KEYS } from '@/api/posts';
+import type { PhotoService } from '@/services/photos';
+import type { Account } from '@/store/account';
+import type { Mutation } from '@/store/outbox/mutations';
+import { applyPostMutations, findListedPost, updateCachedPages } from '@/store/outbox/postCache';
+
+import { buildListState, type ListState, type QueryState } from './queryState';
+import { useAccount } from './useAccount';
+import { useOutboxItems } from './useOutbox';
+
+// Each hook returns the server's data with the changes in the outbox applied.
+
+/** Returns the posts of `authorId`, or without it the feed. Unsent posts come first. */
+export function usePostList(authorId?: string): ListState<Post> {
+  const { api, services, userId } = useAccount();
+  const mutations = usePendingMutations();
+  const query = useInfiniteQuery({
+    queryKey: POST_KEYS.getList(authorId),
+    queryFn: ({ pageParam }) => fetchPosts(api, { authorId, cursor: pageParam }),
+    ...CURSOR_PAGING,
+  });
+  const posts = useMemo(() => {
+    const hasOwnPosts = authorId === undefined || authorId === userId;
+    const unsentPosts = hasOwnPosts ? listUnsentPosts(mutations, services.photos) : [];
+    const syncedPosts = query.data?.pages.flatMap((page) => page.items) ?? [];
+    return applyPostMutations(removeDuplicates([...unsentPosts, ...syncedPosts]), mutations);
+  }, [authorId, userId, mutations, services, query.data]);
+  return buildListState(query, query.data || posts.length > 0 ? posts : undefined);
+}
+
+/** `data` is null for a post that was deleted or is no longer visible. */
+export function usePost(postId: string): QueryState<Post | null> {
+  const account = useAccount();
+  const mutations = usePendingMutations();
+  const { data, error, refetch } = useQuery({
+    queryKey: POST_KEYS.getDetail(postId),
+    queryFn: () => loadPost(account, postId),
+    initialData: () => findListedPost(account.queryClient, postId),
+    // The lists hold the lasting copy.
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+  return { data: data && (applyPostMutations([data], mutations)[0] ?? null), error, refetch };
+}
+
+/** Returns the comments of a post, oldest first. */
+export function useCommentList(postId: string): ListState<Comment> {
+  const { api } = useAccount();
+  const mutations = usePendingMutations();
+  const query = useInfiniteQuery({
+    queryKey: POST_KEYS.getComments(postId),
+    queryFn: ({ pageParam }) => fetchComments(api, postId, pageParam),
+    ...CURSOR_PAGING,
+  });
+  const comments = useMemo(() => {
+    const syncedComments = query.data?.pages.flatMap((page) => page.items) ?? [];
+    return applyCommentMutations(syncedComments, mutations).filter(
+      (comment) => comment.postId === postId,
+    );
+  }, [query.data, mutations, postId]);
+  return buildListState(query, query.data || comments.length > 0 ? comments : undefined);
+}
+
+function usePendingMutations(): Mutation[] {
+  const items = useOutboxItems();
+  return useMemo(() => items.map((item) => item.mutation), [items]);
+}
+
+/** Also updates the post in the lists, which the user returns to. */
+async function loadPost({ api, queryClient }: Account, postId: string): Promise<Post | null> {
+  const post = (await fetchPost(api, postId).catch(ignoreNotFound)) ?? null;
+  updateCachedPages<Post>(queryClient, POST_KEYS.lists, (posts) =>
+    posts.flatMap((listedPost) => (listedPost.id === postId ? (post ?? []) : listedPost)),
+  );
+  return post;
+}
+
+function listUnsentPosts(mutations: Mutation[], photoService: PhotoService): Post[] {
+  return mutations
+    .filter((mutation) => mutation.resource === 'post' && mutation.action === 'create')
+    .map(({ post, photos }) => ({
+      ...post,
+      photoUrls: photos.map((photo) => photoService.getPhotoUri(photo.fileName)),
+    }))
+    .reverse();
+}
+
+function applyCommentMutations(syncedComments: Comment[], mutations: Mutation[]): Comment[] {
+  let comments = [...syncedComments].sort(
+    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+  );
+  for (const mutation of mutations) {
+    if (mutation.resource !== 'comment') continue;
+    if (mutation.action === 'create') comments.push(mutation.comment);
+    else comments = comments.filter(({ id }) => id !== mutation.comment.id);
+  }
+  return removeDuplicates(comments);
+}
+
+/** Keeps the index of the first item with an ID, and the value of the last. */
+function removeDuplicates<Item extends { id: string }>(items: Item[]): Item[] {
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}

@@ -1,0 +1,79 @@
+import {
+  formatDistance,
+  formatDuration,
+  formatPaceOrSpeed,
+  formatPoints,
+  joinQuantity,
+} from '@exerta/domain/format';
+import type { PublicUser } from '@exerta/domain/schemas/publicUser';
+import type { SharedWorkout } from '@exerta/domain/schemas/sharedWorkout';
+import type { Units } from '@exerta/domain/units';
+import type { RouteShape } from '@exerta/domain/workout/routeShape';
+import { isEstimated } from '@exerta/domain/workout/timeline';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ActivityTile } from '@/components/ActivityTile';
+import { RouteMap } from '@/components/charts/RouteMap';
+import { ZoneBar } from '@/components/charts/ZoneBar';
+import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
+import { Stat } from '@/components/ui/Stat';
+import { Text } from '@/components/ui/Text';
+import { useUser } from '@/hooks/useUser';
+
+interface WorkoutPanelProps {
+  workout: SharedWorkout;
+  routeShape: RouteShape | null;
+  author: PublicUser;
+}
+
+/** The workout in a post: its route, figures and zones. It opens the review. */
+export function WorkoutPanel({ workout, routeShape, author }: WorkoutPanelProps): ReactNode {
+  const navigation = useNavigation();
+  const { id: userId, units } = useUser();
+
+  function openReview(): void {
+    const workoutId = workout.id;
+    if (author.id === userId) navigation.navigate('WorkoutReview', { workoutId });
+    else navigation.navigate('SharedWorkout', { workoutId, authorName: author.displayName });
+  }
+
+  return (
+    <Pressable onPress={openReview} className="gap-3 rounded-2xl bg-background p-3.5">
+      <View className="flex-row items-center gap-2.5">
+        <ActivityTile type={workout.type} />
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={1}>
+            {workout.title}
+          </Text>
+          <Text variant="label" color="muted">
+            {describeWorkout(workout, units)}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </View>
+      {routeShape && <RouteMap shape={routeShape} height={132} />}
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+        <Stat label="Points" value={formatPoints(workout.effortPoints)} />
+        <Stat label="Avg effort" value={String(workout.avgEffort)} />
+        {workout.distanceM ? (
+          <Stat label="Distance" {...formatDistance(workout.distanceM, units)} />
+        ) : (
+          <Stat label="Max effort" value={String(workout.maxEffort)} />
+        )}
+      </View>
+      <ZoneBar zoneSec={workout.zoneSec} />
+    </Pressable>
+  );
+}
+
+function describeWorkout(workout: SharedWorkout, units: Units): string {
+  const { type, durationSec, distanceM } = workout;
+  const details = [formatDuration(durationSec)];
+  if (distanceM)
+    details.push(joinQuantity(formatPaceOrSpeed(type, distanceM / durationSec, units)));
+  if (isEstimated(workout)) details.push('Estimated');
+  return details.join(' · ');
+}

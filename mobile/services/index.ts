@@ -1,9 +1,10 @@
 import type { Clock } from '@exerta/domain/clock';
 import type { ComponentType } from 'react';
 
-import type { ImageSharing } from './imageSharing';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { ImageSharing } from './imageSharing';
 import type { Network } from './network';
+import type { PhotoService } from './photos';
 import type { RecordingServices } from './recordingServices';
 
 /** Everything that the app needs from the device. Each entry point passes its own. */
@@ -12,5 +13,6 @@ export interface Services {
   imageSharing: ImageSharing;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   network: Network;
+  photos: PhotoService;
   recording: RecordingServices;
 }

@@ -7,6 +7,7 @@ import type { Services } from '@/services';
 import { AccountStorage } from './AccountStorage';
 import { discardMutation, sendMutation, type Mutation } from './outbox/mutations';
 import { Outbox } from './outbox/Outbox';
+import { loadDraftStore, type DraftStore } from './postDraft';
 import { createQueryClient, startQueryPersistence } from './queryCache';
 import { loadSettingsStore, type SettingsStore } from './settings';
 
@@ -21,6 +22,7 @@ export interface Account {
   queryClient: QueryClient;
   outbox: Outbox<Mutation>;
   settingsStore: SettingsStore;
+  draftStore: DraftStore;
   close(): void;
 }
 
@@ -35,8 +37,9 @@ export async function openAccount(
     sendMutation: (mutation) => sendMutation(account, mutation),
     discardMutation: (mutation) => discardMutation(account, mutation),
   });
-  const [settingsStore, stopQueryPersistence] = await Promise.all([
+  const [settingsStore, draftStore, stopQueryPersistence] = await Promise.all([
     loadSettingsStore(storage),
+    loadDraftStore(storage),
     startQueryPersistence(queryClient, storage),
     outbox.open(),
   ]);
@@ -50,6 +53,7 @@ export async function openAccount(
     queryClient,
     outbox,
     settingsStore,
+    draftStore,
     close() {
       outbox.close();
       stopQueryPersistence();

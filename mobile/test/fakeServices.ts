@@ -1,8 +1,9 @@
 import { FakeClock } from '@exerta/domain/test/FakeClock';
 
-import { FakeImageSharing } from './FakeImageSharing';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeImageSharing } from './FakeImageSharing';
 import { FakeNetwork } from './FakeNetwork';
+import { FakePhotos } from './FakePhotos';
 import { createFakeRecordingServices } from './fakeRecordingServices';
 
 export function createFakeServices() {
@@ -12,6 +13,7 @@ export function createFakeServices() {
     imageSharing: new FakeImageSharing(),
     DateTimePicker: FakeDateTimePicker,
     network: new FakeNetwork(),
+    photos: new FakePhotos(),
     recording: createFakeRecordingServices(clock),
   };
 }

@@ -2,6 +2,7 @@ import type { Services } from '@exerta/mobile/services';
 
 import { simulatedClock } from '../simulation';
 import { previewImageSharing } from './previewImageSharing';
+import { previewPhotos } from './previewPhotos';
 import { simulatedRecordingServices } from './recording';
 import { simulatedNetwork } from './simulatedNetwork';
 import { TextDateTimePicker } from './TextDateTimePicker';
@@ -12,6 +13,7 @@ export function createStandInServices(): Services {
     imageSharing: previewImageSharing,
     DateTimePicker: TextDateTimePicker,
     network: simulatedNetwork,
+    photos: previewPhotos,
     recording: simulatedRecordingServices,
   };
 }

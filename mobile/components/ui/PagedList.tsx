@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import type { ListState } from '@/hooks/queryState';
@@ -18,6 +18,7 @@ interface PagedListProps<Item> extends Pick<
   skeletonHeight: number;
   /** Shown after the last page. */
   footer?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A virtualized list with paging, pull to refresh, and its loading, empty and error states. */

@@ -17,6 +17,8 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Leaves `label` to screen readers, where a placeholder or heading already names the field. */
   isLabelHidden?: boolean;
+  /** Starts a `multiline` field at the height of one line. */
+  isCompact?: boolean;
   hint?: string;
   errorMessage?: string;
   unit?: string;
@@ -26,6 +28,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelHidden = false,
+  isCompact = false,
   hint,
   errorMessage,
   unit,
@@ -38,6 +41,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const hasError = errorMessage !== undefined;
+  const isTall = inputProps.multiline && !isCompact;
 
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -54,8 +58,8 @@ export function TextField({
           placeholderTextColor={colors.muted}
           cursorColor={colors.primaryText}
           maxFontSizeMultiplier={TEXT_STYLES.body.maxScale}
-          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 px-4 py-3 ${inputProps.multiline ? 'max-h-48 min-h-32' : 'min-h-[50px]'}`}
+          textAlignVertical={isTall ? 'top' : 'center'}
+          className={`max-h-48 min-w-0 flex-1 px-4 py-3 ${isTall ? 'min-h-32' : 'min-h-[50px]'}`}
           style={{
             color: colors.text,
             fontFamily: FONT_FAMILIES.medium,

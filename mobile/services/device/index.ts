@@ -1,7 +1,8 @@
 import type { Services } from '..';
-import { deviceImageSharing } from './deviceImageSharing';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceImageSharing } from './deviceImageSharing';
 import { deviceNetwork } from './deviceNetwork';
+import { devicePhotos } from './devicePhotos';
 import { deviceRecordingServices } from './recording';
 
 export function createDeviceServices(): Services {
@@ -10,6 +11,7 @@ export function createDeviceServices(): Services {
     imageSharing: deviceImageSharing,
     DateTimePicker: DeviceDateTimePicker,
     network: deviceNetwork,
+    photos: devicePhotos,
     recording: deviceRecordingServices,
   };
 }

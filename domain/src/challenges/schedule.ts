@@ -1,5 +1,5 @@
 import { addDays, getWeekStart, type LocalDate } from '../localDate';
-import type { ChallengeWindow } from '../schemas/challenge';
+import type { Challenge, ChallengeWindow } from '../schemas/challenge';
 
 interface ChallengeTemplate {
   code: string;
@@ -41,6 +41,15 @@ export function listScheduledChallenges(date: LocalDate): ScheduledChallenge[] {
 
 export function hasEnded({ endsAt }: ChallengeWindow, now: number): boolean {
   return now >= Date.parse(endsAt);
+}
+
+export function canJoin(challenge: Challenge, now: number): boolean {
+  return challenge.entry === null && !hasEnded(challenge, now);
+}
+
+/** The app offers Leave only while the result is still open. */
+export function canLeave(challenge: Challenge, now: number): boolean {
+  return challenge.entry?.completedAt === null && !hasEnded(challenge, now);
 }
 
 function getMonthStart(date: LocalDate): LocalDate {

@@ -26,8 +26,10 @@ import { buildPage, decodeCursor, timeCursorSchema } from '../http/pagination';
 import { getLocalDate } from '../timeZone';
 import { canViewContent, canViewPerson, isVisibleOwner } from '../visibility';
 
+type Viewer = Pick<RequestUser, 'id' | 'timeZone'>;
+
 type ListChallenges = (
-  viewer: RequestUser,
+  viewer: Viewer,
   query: ChallengeListQuery,
   now: number,
 ) => Promise<Page<Challenge>>;
@@ -55,7 +57,7 @@ const joinableIds = sql`
 /** A participant keeps seeing a challenge after its creator has stopped being visible to them. */
 export async function getChallenge(
   db: Database,
-  viewer: RequestUser,
+  viewer: Viewer,
   challengeId: string,
 ): Promise<Challenge> {
   const isVisible = or(

@@ -1,0 +1,79 @@
+import {
+  calculateProgressFraction,
+  formatGoal,
+  formatTimeLeft,
+} from '@exerta/domain/challenges/display';
+import type { Challenge } from '@exerta/domain/schemas/challenge';
+import { getZone } from '@exerta/domain/zones';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { Pressable } from '@/components/ui/Pressable';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { getZoneColor, getZoneTextColor } from '@/constants/theme';
+import { useCurrentMinute } from '@/hooks/useClock';
+
+import { JoinButton } from './JoinButton';
+
+/** Shows the progress of a joined challenge, and Join on any other. */
+export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNode {
+  const navigation = useNavigation();
+  const timeLeft = formatTimeLeft(challenge, useCurrentMinute());
+  const { id, title, creator, entry } = challenge;
+  const zone = getZone(challenge.minEffort);
+  const isCompleted = Boolean(entry?.completedAt);
+  return (
+    <View className="flex-row items-center gap-2 rounded-card bg-card pr-[18px]">
+      <Pressable
+        aria-label={`${title}, ${formatGoal(challenge)}, ${isCompleted ? 'Completed' : timeLeft}`}
+        onPress={() => navigation.navigate('Challenge', { challengeId: id })}
+        className="flex-1 gap-2.5 py-4 pl-[18px]">
+        <View className="flex-row items-center gap-3">
+          <IconTile icon={isCompleted ? 'trophy' : 'ribbon'} color={getZoneTextColor(zone)} />
+          <View className="flex-1">
+            <Text weight="semibold" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="label" color="muted">
+              {formatGoal(challenge)}
+            </Text>
+            {!entry && (
+              <Text variant="label" color="muted">
+                {timeLeft}
+              </Text>
+            )}
+            {!entry && creator && (
+              <Text variant="label" weight="semibold" color="primaryText" numberOfLines={1}>
+                By {creator.displayName}
+              </Text>
+            )}
+          </View>
+        </View>
+        {entry && (
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <ProgressBar
+                label={title}
+                fraction={calculateProgressFraction(challenge, entry.progressSec)}
+                color={getZoneColor(zone)}
+              />
+            </View>
+            {isCompleted ? (
+              <Tag label="Completed" icon="checkmark" color="success" size="small" />
+            ) : (
+              <Text variant="label" color="muted">
+                {timeLeft}
+              </Text>
+            )}
+          </View>
+        )}
+      </Pressable>
+      {/* A list recycles this card, and the key keeps a pending join from moving with it. */}
+      {!entry && <JoinButton key={id} challenge={challenge} size="small" />}
+    </View>
+  );
+}

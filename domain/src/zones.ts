@@ -18,6 +18,11 @@ export function getZone(effort: number): Zone {
   return ZONE_NUMBERS.findLast((zone) => effort >= ZONES[zone].minEffort) ?? 1;
 }
 
+/** Formats as "Zone 4 · Hard". */
+export function formatZone(zone: Zone): string {
+  return `Zone ${zone} · ${ZONES[zone].name}`;
+}
+
 export function buildZoneValues(getValue: (zone: Zone) => number): ZoneValues {
   return [getValue(1), getValue(2), getValue(3), getValue(4), getValue(5)];
 }

@@ -1,4 +1,5 @@
 import { createApiClient, type ApiClient } from '@/api/client';
+import { RecorderManager } from '@/recording/RecorderManager';
 import type { Services } from '@/services';
 
 import { createConnectivityStore, type ConnectivityStore } from './connectivity';
@@ -9,6 +10,7 @@ export interface Runtime {
   services: Services;
   connectivityStore: ConnectivityStore;
   sessionManager: SessionManager;
+  recorderManager: RecorderManager;
   /** The client for requests before sign-in. */
   anonymousApi: ApiClient;
 }
@@ -16,9 +18,10 @@ export interface Runtime {
 export function createRuntime(services: Services): Runtime {
   const connectivityStore = createConnectivityStore(services.network);
   const sessionManager = new SessionManager(services, connectivityStore);
+  const recorderManager = new RecorderManager(services, sessionManager);
   const anonymousApi = createApiClient({
     onRequestSettled: (isOnline) => connectivityStore.setState({ isOnline }),
   });
   void sessionManager.restoreSession();
-  return { services, connectivityStore, sessionManager, anonymousApi };
+  return { services, connectivityStore, sessionManager, recorderManager, anonymousApi };
 }

@@ -1,29 +1,79 @@
-import type { ActivityType } from '@exerta/domain/activity';
-import type { PlanStep } from '@exerta/domain/schemas/plan';
-import type { Zone } from '@exerta/domain/zones';
-import { create } from 'zustand';
+import { buildWorkoutProfile } from '@exerta/domain/profile';
+import type { UserAction } from '@exerta/domain/recording/events';
+import type { WorkoutOptions } from '@exerta/domain/recording/setup';
+import type { Workout } from '@exerta/domain/schemas/workout';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { useStore } from 'zustand';
 
-export interface WorkoutOptions {
-  type: ActivityType;
-  indoor: boolean;
-  usesLocation: boolean;
-  /** Starts at the chosen step, and is empty without a plan. */
-  planSteps: PlanStep[];
-  targetZone: Zone | null;
+import { getDeviceTimeZone } from '@/helper/dates';
+import type { LiveWorkout } from '@/recording/liveWorkout';
+import type { WorkoutRecorder } from '@/recording/WorkoutRecorder';
+import { enqueueWorkoutCreate } from '@/store/outbox/workoutMutations';
+
+import { useAccount } from './useAccount';
+import { useRuntime } from './useRuntime';
+import { useUser } from './useUser';
+
+export function useRecorder(): WorkoutRecorder {
+  return useRuntime().recorderManager.getRecorder(useAccount().userId);
 }
 
-const useWorkoutStore = create<{ options: WorkoutOptions | null }>(() => ({ options: null }));
+/** Re-renders every second during a workout. */
+export function useLiveWorkout(): LiveWorkout | null {
+  return useStore(useRecorder().store, ({ workout }) => workout);
+}
+
+/** Returns the workout that a killed process left, until the user resumes, saves or discards it. */
+export function useInterruptedWorkout(): LiveWorkout | null {
+  return useStore(useRecorder().store, ({ workout }) => (workout?.isInterrupted ? workout : null));
+}
 
 /** Returns whether the account has a workout that is neither saved nor discarded. */
 export function useIsRecording(): boolean {
-  return useWorkoutStore((state) => state.options !== null);
+  return useStore(useRecorder().store, ({ workout }) => workout !== null);
 }
 
-/** The caller opens `LiveWorkout` once the returned function resolves. */
 export function useStartWorkout(): (options: WorkoutOptions) => Promise<void> {
-  return async (options) => useWorkoutStore.setState({ options });
+  const recorder = useRecorder();
+  const user = useUser();
+  const { services, settingsStore } = useAccount();
+  return (options) => {
+    const { runningStrideM, walkingStrideM } = settingsStore.getState().settings;
+    const startTimeMs = services.clock.now();
+    return recorder.startWorkout({
+      ...options,
+      workoutId: randomUUID(),
+      startTimeMs,
+      timeZone: getDeviceTimeZone(),
+      profile: buildWorkoutProfile(user, new Date(startTimeMs).getFullYear()),
+      runningStrideM,
+      walkingStrideM,
+    });
+  };
+}
+
+export function useWorkoutAction(): (action: UserAction) => void {
+  const recorder = useRecorder();
+  return (action) => {
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+    recorder.applyAction(action);
+  };
+}
+
+/** Takes the estimated effort, or null for the measured one. Succeeds once the phone has stored it. */
+export function useFinishWorkout(): UseMutationResult<Workout, Error, number | null> {
+  const account = useAccount();
+  const recorder = useRecorder();
+  return useMutation({
+    mutationFn: (estimatedEffort) =>
+      recorder.finishWorkout(estimatedEffort, (upload) => enqueueWorkoutCreate(account, upload)),
+    onSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  });
 }
 
 export function useDiscardRecording(): () => Promise<void> {
-  return async () => useWorkoutStore.setState({ options: null });
+  const recorder = useRecorder();
+  return () => recorder.discardWorkout();
 }

@@ -14,6 +14,10 @@ export const RECORDING_SCREENS = (
   <Stack.Group>
     <Stack.Screen name="StartWorkout" component={StartWorkoutScreen} />
     <Stack.Screen name="PairMonitor" component={PairMonitorScreen} />
-    <Stack.Screen name="LiveWorkout" component={LiveWorkoutScreen} />
+    <Stack.Screen
+      name="LiveWorkout"
+      component={LiveWorkoutScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
   </Stack.Group>
 );

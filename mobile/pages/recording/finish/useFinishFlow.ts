@@ -1,0 +1,69 @@
+import { getFinishStatus } from '@exerta/domain/recording/finish';
+import type { LiveFigures } from '@exerta/domain/recording/WorkoutTracker';
+import { useRef, useState } from 'react';
+
+import { getErrorMessage } from '@/api/errors';
+import { useToast } from '@/components/ui/Toast';
+import { useFinishWorkout, useRecorder } from '@/hooks/useRecorder';
+
+export interface FinishFlow {
+  /** The final figures, while `FinishPrompts` asks a question about them. */
+  pendingFigures: LiveFigures | null;
+  isSaving: boolean;
+  /** Saves a measured workout at once. Any other is paused while the user answers a question. */
+  requestFinish: () => void;
+  saveWorkout: (estimatedEffort: number | null) => void;
+  discardWorkout: () => void;
+  /** Resumes the workout, unless it was paused before Finish. */
+  cancelFinish: () => void;
+}
+
+export function useFinishFlow(
+  onSaved: (workoutId: string) => void,
+  onDiscarded?: () => void,
+): FinishFlow {
+  const recorder = useRecorder();
+  const toast = useToast();
+  const { mutateAsync: finishWorkout, isPending: isSaving } = useFinishWorkout();
+  const [pendingFigures, setPendingFigures] = useState<LiveFigures | null>(null);
+  const wasPausedRef = useRef(false);
+  const isSavingRef = useRef(false);
+
+  function getFigures(): LiveFigures | null {
+    return recorder.store.getState().workout?.figures ?? null;
+  }
+
+  function requestFinish(): void {
+    wasPausedRef.current = getFigures()?.isPaused === true;
+    recorder.applyAction('pause');
+    const figures = getFigures();
+    if (figures && getFinishStatus(figures) === 'measured') void saveWorkout(null);
+    else setPendingFigures(figures);
+  }
+
+  async function saveWorkout(estimatedEffort: number | null): Promise<void> {
+    // A second tap can arrive before `isSaving` has disabled its button.
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    try {
+      const workout = await finishWorkout(estimatedEffort);
+      setPendingFigures(null);
+      onSaved(workout.id);
+    } catch (error) {
+      toast.showError(`${getErrorMessage(error)} Your workout is still here.`);
+    }
+    isSavingRef.current = false;
+  }
+
+  function discardWorkout(): void {
+    setPendingFigures(null);
+    recorder.discardWorkout().then(onDiscarded, toast.showError);
+  }
+
+  function cancelFinish(): void {
+    if (!wasPausedRef.current) recorder.applyAction('resume');
+    setPendingFigures(null);
+  }
+
+  return { pendingFigures, isSaving, requestFinish, saveWorkout, discardWorkout, cancelFinish };
+}

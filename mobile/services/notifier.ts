@@ -1,0 +1,24 @@
+import type { PushData } from '@exerta/domain/schemas/push';
+
+import type { Unsubscribe } from './subscription';
+
+/** Only the phone's settings can lift `blocked`. */
+export type PushPermission = 'granted' | 'requestable' | 'blocked';
+
+export type PushListener = (data: PushData) => void;
+
+export interface Notifier {
+  getPermission(): Promise<PushPermission>;
+
+  /** Asks for permission unless it is granted. Returns the push token, or null without one. */
+  register(): Promise<string | null>;
+
+  /** Calls `listener` for each push that arrives while the app is open. */
+  onReceive(listener: PushListener): Unsubscribe;
+
+  /** Calls `listener` once for each tapped push, starting with one that launched the app. */
+  onTap(listener: PushListener): Unsubscribe;
+
+  /** Opens the page of the phone's settings where the user changes the permission. */
+  openSettings(): Promise<void>;
+}

@@ -4,6 +4,7 @@ import { lazy, Suspense, type ReactNode } from 'react';
 import { DevPanel } from './panel/DevPanel';
 import { loadDevState } from './simulation';
 import { createStandInServices } from './standIns';
+import { PushBanner } from './standIns/PushBanner';
 
 const App = lazy(async () => {
   await loadDevState();
@@ -14,6 +15,7 @@ export function DevApp(): ReactNode {
   return (
     <Suspense>
       <App />
+      <PushBanner />
       <DevPanel />
     </Suspense>
   );

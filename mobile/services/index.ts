@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { ImageSharing } from './imageSharing';
 import type { Network } from './network';
+import type { Notifier } from './notifier';
 import type { PhotoService } from './photos';
 import type { RecordingServices } from './recordingServices';
 
@@ -13,6 +14,7 @@ export interface Services {
   imageSharing: ImageSharing;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   network: Network;
+  notifier: Notifier;
   photos: PhotoService;
   recording: RecordingServices;
 }

@@ -3,6 +3,7 @@ import { FakeClock } from '@exerta/domain/test/FakeClock';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeImageSharing } from './FakeImageSharing';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeNotifier } from './FakeNotifier';
 import { FakePhotos } from './FakePhotos';
 import { createFakeRecordingServices } from './fakeRecordingServices';
 
@@ -13,6 +14,7 @@ export function createFakeServices() {
     imageSharing: new FakeImageSharing(),
     DateTimePicker: FakeDateTimePicker,
     network: new FakeNetwork(),
+    notifier: new FakeNotifier(),
     photos: new FakePhotos(),
     recording: createFakeRecordingServices(clock),
   };

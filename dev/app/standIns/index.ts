@@ -5,6 +5,7 @@ import { previewImageSharing } from './previewImageSharing';
 import { previewPhotos } from './previewPhotos';
 import { simulatedRecordingServices } from './recording';
 import { simulatedNetwork } from './simulatedNetwork';
+import { simulatedNotifier } from './simulatedNotifier';
 import { TextDateTimePicker } from './TextDateTimePicker';
 
 export function createStandInServices(): Services {
@@ -13,6 +14,7 @@ export function createStandInServices(): Services {
     imageSharing: previewImageSharing,
     DateTimePicker: TextDateTimePicker,
     network: simulatedNetwork,
+    notifier: simulatedNotifier,
     photos: previewPhotos,
     recording: simulatedRecordingServices,
   };

@@ -2,6 +2,7 @@ import type { Services } from '..';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceImageSharing } from './deviceImageSharing';
 import { deviceNetwork } from './deviceNetwork';
+import { deviceNotifier } from './deviceNotifier';
 import { devicePhotos } from './devicePhotos';
 import { deviceRecordingServices } from './recording';
 
@@ -11,6 +12,7 @@ export function createDeviceServices(): Services {
     imageSharing: deviceImageSharing,
     DateTimePicker: DeviceDateTimePicker,
     network: deviceNetwork,
+    notifier: deviceNotifier,
     photos: devicePhotos,
     recording: deviceRecordingServices,
   };

@@ -1,0 +1,34 @@
+import { calculateSum } from '../math';
+import type { AnalyzedWorkout } from './workoutMetrics';
+import type { ReportDetails } from '../schemas/insightReport';
+import { isEstimated } from '../workout/timeline';
+import { sumWorkouts } from '../workout/totals';
+
+type Coverage = ReportDetails['coverage'];
+
+/** Divides the time of `workouts` by where its effort came from. */
+export function calculateCoverage(workouts: AnalyzedWorkout[]): Coverage {
+  const sensorTotals = sumWorkouts(workouts.filter((workout) => !isEstimated(workout)));
+  const measuredSec = calculateSum(sensorTotals.zoneSec);
+  return {
+    measuredSec,
+    estimatedSec: sumWorkouts(workouts.filter(isEstimated)).durationSec,
+    noSignalSec: sensorTotals.durationSec - measuredSec,
+  };
+}
+
+/** Formats as "88% measured · 11% estimated · 1% no signal", without the shares of 0%. */
+export function formatCoverage({ measuredSec, estimatedSec, noSignalSec }: Coverage): string {
+  const totalSec = measuredSec + estimatedSec + noSignalSec;
+  // Rounding the running total makes the shares add up to 100.
+  const measuredPct = Math.round((100 * measuredSec) / totalSec);
+  const withEffortPct = Math.round((100 * (measuredSec + estimatedSec)) / totalSec);
+  return [
+    { percent: measuredPct, label: 'measured' },
+    { percent: withEffortPct - measuredPct, label: 'estimated' },
+    { percent: 100 - withEffortPct, label: 'no signal' },
+  ]
+    .filter(({ percent }) => percent > 0)
+    .map(({ percent, label }) => `${percent}% ${label}`)
+    .join(' · ');
+}

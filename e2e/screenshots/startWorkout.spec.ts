@@ -17,16 +17,21 @@ test('Start workout and pairing', async ({ app, captureScreen }) => {
   await captureScreen('monitor-paired');
 
   await app.pressButton('Done');
-  await app.pressButton('Location: Allow');
+  await app.pressButton(/^Allow location/);
   await expect(app.getByText('GPS ready')).toBeVisible();
   await app.chooseOption('Zone 4, Hard');
   await captureScreen('start');
 
   await app.pressButton(/^Follow a plan/);
   await captureScreen('start-plans');
+});
 
-  await app.pressButton(/^10K tempo builder/);
-  await app.getByRole('button', /^Warm-up jog/).scrollIntoViewIfNeeded();
+test('Start workout from a plan', async ({ app, captureScreen }) => {
+  await app.openAs(TEST_LOGINS.runner);
+  await app.openQuickAction('Plans');
+  await app.pressButton(/10K tempo builder/);
+  await app.pressButton(/^Warm-up jog/);
+  await expect(app.getByText('Starting with')).toBeVisible();
   await captureScreen('start-plan');
 
   await app.pressButton(/^Warm-up jog/);

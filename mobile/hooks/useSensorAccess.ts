@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@exerta/domain/clock';
+import { MAX_ACCURACY_M } from '@exerta/domain/recording/events';
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -38,7 +39,7 @@ export function useGpsSignal(): 'searching' | 'weak' | 'ready' {
     ),
   );
   if (accuracyM === null) return 'searching';
-  return accuracyM <= 25 ? 'ready' : 'weak';
+  return accuracyM <= MAX_ACCURACY_M ? 'ready' : 'weak';
 }
 
 function useSensorAccess<Access extends string>(

@@ -66,6 +66,6 @@ function BatteryTag({ batteryPct }: { batteryPct: number }): ReactNode {
 }
 
 function describeConnection(isConnected: boolean, hr: number | null): string {
-  if (!isConnected) return 'Not connected yet. Wear it and keep it close.';
+  if (!isConnected) return 'Not connected. Wear it and keep it close.';
   return hr === null ? 'Connected. Waiting for your heartbeat…' : 'Connected and ready';
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
@@ -9,8 +8,8 @@ import { useGpsSignal, useLocationAccess, usePedometerAccess } from '@/hooks/use
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 const GPS_SIGNAL_TEXTS = {
-  searching: { title: 'Finding GPS…', subtitle: 'Distance starts once there’s a signal.' },
-  weak: { title: 'Weak GPS signal', subtitle: 'Move to where you can see the sky.' },
+  searching: { title: 'Finding GPS…', subtitle: 'Distance starts once there’s a signal' },
+  weak: { title: 'Weak GPS signal', subtitle: 'Move to where you can see the sky' },
   ready: { title: 'GPS ready', subtitle: 'For your route and distance' },
 };
 
@@ -33,7 +32,7 @@ export function SensorsCard({ indoor, isOnFoot }: SensorsCardProps): ReactNode {
   return (
     <Card>
       {!indoor && <LocationRow />}
-      {isOnFoot && <PedometerRow measures={indoor ? 'steps and distance' : 'steps'} />}
+      {isOnFoot && <PedometerRow metricNames={indoor ? 'steps and distance' : 'steps'} />}
     </Card>
   );
 }
@@ -44,24 +43,21 @@ function LocationRow(): ReactNode {
   if (access === 'granted') return <GpsSignalRow />;
   if (access === 'undetermined') {
     return (
-      <ActionRow
+      <ListRow
         icon="navigate"
-        title="Location"
-        subtitle="Needed to map your route and measure distance."
-        action={{ label: 'Allow', onPress: requestAccess }}
+        title="Allow location"
+        subtitle="To record your route and distance"
+        onPress={requestAccess}
       />
     );
   }
   return (
-    <ActionRow
+    <ListRow
       icon="navigate"
       iconColor="warning"
       title={LOCATION_PROBLEM_TITLES[access]}
-      subtitle="You can still start, without a map or distance."
-      action={{
-        label: 'Settings',
-        onPress: () => openSettings(access === 'servicesOff' ? 'location' : 'app'),
-      }}
+      subtitle="Open Settings, or start without a map or distance"
+      onPress={() => openSettings(access === 'servicesOff' ? 'location' : 'app')}
     />
   );
 }
@@ -80,14 +76,8 @@ function GpsSignalRow(): ReactNode {
   );
 }
 
-function PedometerRow({ measures }: { measures: string }): ReactNode {
+function PedometerRow({ metricNames }: { metricNames: string }): ReactNode {
   const { access, requestAccess, openSettings } = usePedometerAccess();
-  const problemProps = {
-    icon: 'footsteps',
-    iconColor: 'warning',
-    subtitle: `You can still start, without ${measures}.`,
-  } as const;
-
   switch (access) {
     case undefined:
       return <ListRow icon="footsteps" title="Step counter" />;
@@ -96,47 +86,37 @@ function PedometerRow({ measures }: { measures: string }): ReactNode {
         <ListRow
           icon="footsteps"
           title="Step counter ready"
-          subtitle={`Carry your phone for ${measures}`}
+          subtitle={`Carry your phone for ${metricNames}`}
           accessory={READY_ICON}
         />
       );
     case 'undetermined':
       return (
-        <ActionRow
+        <ListRow
           icon="footsteps"
-          title="Motion"
-          subtitle={`Needed to count your ${measures}.`}
-          action={{ label: 'Allow', onPress: requestAccess }}
+          title="Allow motion access"
+          subtitle={`To record your ${metricNames}`}
+          onPress={requestAccess}
         />
       );
     case 'denied':
       return (
-        <ActionRow
-          {...problemProps}
-          title="Motion isn’t allowed"
-          action={{ label: 'Settings', onPress: () => openSettings('app') }}
+        <ListRow
+          icon="footsteps"
+          iconColor="warning"
+          title="Motion access is off"
+          subtitle={`Open Settings, or start without ${metricNames}`}
+          onPress={() => openSettings('app')}
         />
       );
     case 'unavailable':
-      return <ListRow {...problemProps} title="This phone has no step counter" />;
-  }
-}
-
-function ActionRow({
-  action,
-  ...rowProps
-}: ListRowProps & { action: { label: string; onPress: () => void } }): ReactNode {
-  return (
-    <ListRow
-      {...rowProps}
-      accessory={
-        <Button
-          {...action}
-          aria-label={`${rowProps.title}: ${action.label}`}
-          variant="raised"
-          size="small"
+      return (
+        <ListRow
+          icon="footsteps"
+          iconColor="warning"
+          title="No step counter found"
+          subtitle={`You can still start, without ${metricNames}`}
         />
-      }
-    />
-  );
+      );
+  }
 }

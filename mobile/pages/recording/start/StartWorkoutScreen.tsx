@@ -47,6 +47,26 @@ export function StartWorkoutScreen({ navigation, route }: ScreenProps<'StartWork
     }, [isRecording, navigation]),
   );
 
+  const isOpenedFromPlan = route.params !== undefined;
+  const targetSection = (
+    <>
+      {plan ? (
+        <PlanStartCard
+          plan={plan}
+          steps={planSteps}
+          onChangeFirstStep={(stepId) => setPlanChoice({ planId: plan.id, stepId })}
+          onRemove={() => setPlanChoice(undefined)}
+        />
+      ) : (
+        <TargetZoneCard value={targetZone} onChange={setTargetZone} />
+      )}
+      <PlanPicker
+        hasSelection={plan !== undefined}
+        onSelect={(planId) => setPlanChoice({ planId })}
+      />
+    </>
+  );
+
   return (
     <Screen
       header={<ScreenHeader title={plan?.title ?? 'Start workout'} />}
@@ -62,6 +82,7 @@ export function StartWorkoutScreen({ navigation, route }: ScreenProps<'StartWork
         />
       }>
       <ScrollContent>
+        {isOpenedFromPlan && targetSection}
         <MonitorSection />
         <ActivityTypePicker value={type} onChange={setType} />
         <SegmentedControl
@@ -71,20 +92,7 @@ export function StartWorkoutScreen({ navigation, route }: ScreenProps<'StartWork
           onChange={setIndoor}
         />
         <SensorsCard indoor={indoor} isOnFoot={ACTIVITIES[type].isOnFoot} />
-        {plan ? (
-          <PlanStartCard
-            plan={plan}
-            steps={planSteps}
-            onChangeFirstStep={(stepId) => setPlanChoice({ planId: plan.id, stepId })}
-            onRemove={() => setPlanChoice(undefined)}
-          />
-        ) : (
-          <TargetZoneCard value={targetZone} onChange={setTargetZone} />
-        )}
-        <PlanPicker
-          hasSelection={plan !== undefined}
-          onSelect={(planId) => setPlanChoice({ planId })}
-        />
+        {!isOpenedFromPlan && targetSection}
       </ScrollContent>
     </Screen>
   );

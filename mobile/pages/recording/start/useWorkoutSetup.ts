@@ -1,10 +1,11 @@
 import { ACTIVITIES, type ActivityType } from '@exerta/domain/activity';
+import type { WorkoutOptions } from '@exerta/domain/recording/setup';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
 
 import { useToast } from '@/components/ui/Toast';
-import { useStartWorkout, type WorkoutOptions } from '@/hooks/useRecorder';
+import { useStartWorkout } from '@/hooks/useRecorder';
 import { useServices } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 

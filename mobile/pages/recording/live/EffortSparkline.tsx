@@ -1,4 +1,4 @@
-import { findExtent, type Series } from '@exerta/domain/workout/series';
+import { downsampleSeries, findExtent, type Series } from '@exerta/domain/workout/series';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { G, Path, Svg } from 'react-native-svg';
@@ -52,17 +52,13 @@ export function EffortSparkline({
   );
 }
 
-/** A missing effort ends a segment, so it shows as a gap. */
 function buildSegments(efforts: Series, width: number, height: number): ColoredPoint[][] {
   const stepX = (width - 2 * STROKE_WIDTH) / Math.max(1, efforts.length - 1);
-  const segments: ColoredPoint[][] = [[]];
-  efforts.forEach((effort, index) => {
-    if (effort === null) return segments.push([]);
-    segments.at(-1)?.push({
-      x: STROKE_WIDTH + index * stepX,
-      y: height - (effort / 100) * (height - STROKE_WIDTH),
-      color: getEffortColor(effort),
-    });
-  });
-  return segments;
+  return downsampleSeries(efforts, efforts.length).map((segment) =>
+    segment.map(({ t, value }) => ({
+      x: STROKE_WIDTH + t * stepX,
+      y: height - (value / 100) * (height - STROKE_WIDTH),
+      color: getEffortColor(value),
+    })),
+  );
 }

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { users } from './tables';
 import { signInCodes } from '../auth/tables';
+import { deleteOrphanedChallenges } from '../challenges/mutations';
 import type { Database } from '../db/connection';
 import { removeUserJobs } from '../jobs/queue';
 import { planGrants } from '../plans/tables';
@@ -19,5 +20,6 @@ export async function deleteAccount(db: Database, userId: string): Promise<void>
     await transaction.delete(planGrants).where(eq(planGrants.email, user.email));
     await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await transaction.delete(users).where(eq(users.id, userId));
+    await deleteOrphanedChallenges(transaction);
   });
 }

@@ -3,9 +3,10 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { deleteUser } from '@/api/account';
 import { requestCode, revokeToken, verifyCode, verifyPassword } from '@/api/auth';
+import { deleteAllStoredPhotos } from '@/store/outbox/postPhotos';
 
 import { useAccount } from './useAccount';
-import { useDiscardRecording } from './useRecorder';
+import { useDiscardRecording, useRecorder } from './useRecorder';
 import { useRuntime } from './useRuntime';
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
@@ -47,26 +48,30 @@ export function useChangePassword(): UseMutationResult<void, Error, Required<Cod
 export function useSignOut(): () => Promise<void> {
   const { sessionManager } = useRuntime();
   const { api } = useAccount();
-  return () => {
+  const recorder = useRecorder();
+  return async () => {
     revokeToken(api).catch((error) => console.warn('The server did not revoke the token', error));
-    return sessionManager.endSession();
+    await sessionManager.endSession();
+    await recorder.suspendWorkout().catch(console.warn);
+    // The recorder outlives the session, and offers a restored workout at the next sign-in.
+    await recorder.restoreWorkout();
   };
 }
 
 /** Deletes the account on the server, and only then its records on this phone. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { sessionManager } = useRuntime();
-  const { api, storage } = useAccount();
+  const account = useAccount();
   const discardRecording = useDiscardRecording();
   return useMutation({
     async mutationFn() {
-      await deleteUser(api);
-      try {
-        await discardRecording();
-        await storage.deletePermanently();
-      } finally {
-        await sessionManager.endSession();
-      }
+      await deleteUser(account.api);
+      await Promise.all([
+        discardRecording(),
+        deleteAllStoredPhotos(account),
+        account.storage.deletePermanently(),
+      ]).catch((error) => console.warn('Some local records were not deleted', error));
+      await sessionManager.endSession();
     },
   });
 }

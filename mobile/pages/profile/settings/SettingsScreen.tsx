@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { getAppConfig } from '@/constants/appConfig';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/stack';
+import { NotificationsRow } from '@/pages/notifications/NotificationsRow';
 
 import { ProfileRows } from './ProfileRows';
 import { WorkoutRows } from './WorkoutRows';
@@ -29,6 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <WorkoutRows />
         </RowGroup>
         <RowGroup title="Account">
+          <NotificationsRow />
           <ListRow
             icon="key"
             iconColor="zone3Text"

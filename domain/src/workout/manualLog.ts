@@ -40,6 +40,13 @@ export type ManualLog = Pick<
   'type' | 'indoor' | 'startedAt' | 'durationSec' | 'distanceM' | 'estimatedEffort'
 >;
 
+/** What an unfinished form implies. `durationSec` is 0 while the typed duration is invalid. */
+export interface ManualLogPreview {
+  startTime: number;
+  durationSec: number;
+  effortPoints: number;
+}
+
 export function hasDistance(type: ActivityType): boolean {
   return type !== 'strength' && type !== 'hiit';
 }
@@ -50,19 +57,19 @@ export function createManualLogSchema(
 ): z.ZodType<ManualLog, ManualLogForm> {
   const distanceUnit = DISTANCE_UNITS[units];
   return formFieldsSchema.transform((fields, context) => {
-    const durationSec = calculateDurationSec(fields);
-    const startedAt = formatInstant(getStartTime(fields.startTime, durationSec, now));
-    const distanceM = fields.distance * distanceUnit.meters;
-
     function addIssue(field: keyof ManualLogForm, message: string | undefined): void {
       if (message !== undefined) context.addIssue({ code: 'custom', path: [field], message });
     }
 
+    const durationSec = calculateDurationSec(fields);
     const durationError = workoutDurationSchema.safeParse(durationSec).error;
     if (durationError) {
       addIssue(fields.hours > 0 ? 'hours' : 'minutes', durationError.issues.at(-1)?.message);
       return z.NEVER;
     }
+
+    const startedAt = formatInstant(getStartTime(fields.startTime, durationSec, now));
+    const distanceM = fields.distance * distanceUnit.meters;
     addIssue('startTime', workoutStartSchema.safeParse(startedAt).error?.issues.at(-1)?.message);
     if (endsInFuture({ startedAt, durationSec }, now))
       addIssue('startTime', FUTURE_WORKOUT_MESSAGE);
@@ -80,18 +87,15 @@ export function createManualLogSchema(
   });
 }
 
-/** Returns what an unfinished form implies. `effortPoints` is null while the duration is invalid. */
-export function previewManualLog(
-  form: ManualLogForm,
-  now: number,
-): { startTime: number; effortPoints: number | null } {
-  const { data: durationSec } = durationFieldsSchema
+export function previewManualLog(form: ManualLogForm, now: number): ManualLogPreview {
+  const { data: durationSec = 0 } = durationFieldsSchema
     .transform(calculateDurationSec)
     .pipe(workoutDurationSchema)
     .safeParse(form);
   return {
-    startTime: getStartTime(form.startTime, durationSec ?? 0, now),
-    effortPoints: durationSec ? calculateEffortPoints(form.effort * durationSec) : null,
+    startTime: getStartTime(form.startTime, durationSec, now),
+    durationSec,
+    effortPoints: calculateEffortPoints(form.effort * durationSec),
   };
 }
 

@@ -1,5 +1,6 @@
 import { getMetricLabel, listRecordedMetrics, type Metric } from '@exerta/domain/workout/metrics';
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { ChartData } from './chartLayout';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -22,7 +23,12 @@ export const MetricChips = memo(function MetricChips({
     label: getMetricLabel(metric, format),
   }));
   if (options.length > 1) {
-    return <ChipGroup label="Chart" options={options} value={value} onChange={onChange} />;
+    // Four chips need part of the card's padding on a small phone.
+    return (
+      <View className="-mr-3">
+        <ChipGroup label="Chart" options={options} value={value} onChange={onChange} />
+      </View>
+    );
   }
   return (
     <Text role="heading" variant="heading">

@@ -16,6 +16,9 @@ import { isEstimated } from '@exerta/domain/workout/timeline';
 
 import type { StatProps } from '@/components/ui/Stat';
 
+/** From here a second decimal would not fit a column. */
+const LONG_DISTANCE_M = 100_000;
+
 /** The user's own workout, or another user's without its private fields. */
 export type ReviewedWorkout = SharedWorkout & Partial<Workout>;
 
@@ -34,7 +37,12 @@ export function listWorkoutStats(
     { label: 'Effort points', value: formatPoints(workout.effortPoints) },
     { label: 'Avg effort', value: formatNumber(workout.avgEffort) },
     { label: 'Time', value: formatElapsedTime(workout.durationSec) },
-    distanceM ? { label: 'Distance', ...formatDistance(distanceM, units) } : null,
+    distanceM
+      ? {
+          label: 'Distance',
+          ...formatDistance(distanceM, units, distanceM < LONG_DISTANCE_M ? 2 : 1),
+        }
+      : null,
     distanceM ? formatPaceOrSpeed(type, calculateAverageSpeed(workout), units) : null,
     buildPositiveStat('Calories', workout.calories),
     buildPositiveStat('Max effort', isEstimated(workout) ? null : workout.maxEffort),

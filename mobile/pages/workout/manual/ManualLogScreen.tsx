@@ -1,12 +1,13 @@
 import type { ActivityType } from '@exerta/domain/activity';
-import { formatPoints, MISSING_VALUE } from '@exerta/domain/format';
+import { formatDuration, formatPoints, MISSING_VALUE } from '@exerta/domain/format';
 import { DISTANCE_UNITS } from '@exerta/domain/units';
-import { hasDistance } from '@exerta/domain/workout/manualLog';
+import { hasDistance, type ManualLogPreview } from '@exerta/domain/workout/manualLog';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ActivityTypePicker } from '@/components/ActivityTypePicker';
 import { EffortSlider } from '@/components/EffortSlider';
+import { IndoorPicker } from '@/components/IndoorPicker';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
@@ -14,7 +15,6 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stat } from '@/components/ui/Stat';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/stack';
@@ -22,10 +22,6 @@ import type { ScreenProps } from '@/navigation/stack';
 import { StartTimeField } from './StartTimeField';
 import { useManualLogForm } from './useManualLogForm';
 
-const LOCATION_OPTIONS = [
-  { value: false, label: 'Outdoor' },
-  { value: true, label: 'Indoor' },
-];
 const NUMBER_FIELD = {
   keyboardType: 'decimal-pad',
   selectTextOnFocus: true,
@@ -35,15 +31,16 @@ const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function ManualLogScreen({ navigation }: ScreenProps<'ManualLog'>): ReactNode {
   const { units } = useUser();
-  const { form, values, startTime, effortPoints, isSaving, saveError, submitForm } =
-    useManualLogForm((workoutId) => navigation.replace('WorkoutReview', { workoutId }));
+  const { form, values, preview, isSaving, saveError, submitForm } = useManualLogForm((workoutId) =>
+    navigation.replace('WorkoutReview', { workoutId }),
+  );
   const { control, setValue, formState } = form;
 
   function changeType(type: ActivityType): void {
     setValue('type', type, CHANGE_OPTIONS);
-    if (hasDistance(type)) return;
+    if (hasDistance(type) === hasDistance(values.type)) return;
     setValue('distance', '', CHANGE_OPTIONS);
-    setValue('indoor', true, CHANGE_OPTIONS);
+    setValue('indoor', !hasDistance(type), CHANGE_OPTIONS);
   }
 
   return (
@@ -54,11 +51,7 @@ export function ManualLogScreen({ navigation }: ScreenProps<'ManualLog'>): React
         <>
           <ErrorBanner error={saveError} />
           <View className="flex-row items-center gap-5">
-            <Stat
-              label="Effort points"
-              value={effortPoints === null ? MISSING_VALUE : formatPoints(effortPoints)}
-              isTabular
-            />
+            <PointsPreview {...preview} />
             <Button
               label="Save workout"
               isLoading={isSaving}
@@ -70,9 +63,7 @@ export function ManualLogScreen({ navigation }: ScreenProps<'ManualLog'>): React
       }>
       <ScrollContent>
         <ActivityTypePicker value={values.type} onChange={changeType} />
-        <SegmentedControl
-          label="Location"
-          options={LOCATION_OPTIONS}
+        <IndoorPicker
           value={values.indoor}
           onChange={(indoor) => setValue('indoor', indoor, CHANGE_OPTIONS)}
         />
@@ -83,6 +74,11 @@ export function ManualLogScreen({ navigation }: ScreenProps<'ManualLog'>): React
           />
         </Card>
         <Card>
+          <StartTimeField
+            value={preview.startTime}
+            onChange={(time) => setValue('startTime', time, CHANGE_OPTIONS)}
+            errorMessage={formState.errors.startTime?.message}
+          />
           <View className="flex-row gap-2">
             <FormTextField
               {...NUMBER_FIELD}
@@ -111,13 +107,14 @@ export function ManualLogScreen({ navigation }: ScreenProps<'ManualLog'>): React
               unit={DISTANCE_UNITS[units].symbol}
             />
           )}
-          <StartTimeField
-            value={startTime}
-            onChange={(time) => setValue('startTime', time, CHANGE_OPTIONS)}
-            errorMessage={formState.errors.startTime?.message}
-          />
         </Card>
       </ScrollContent>
     </Screen>
   );
+}
+
+function PointsPreview({ durationSec, effortPoints }: ManualLogPreview): ReactNode {
+  if (durationSec === 0) return <Stat label="Points" value={MISSING_VALUE} />;
+  const label = `Points for ${formatDuration(durationSec)}`;
+  return <Stat label={label} value={formatPoints(effortPoints)} isTabular />;
 }

@@ -6,6 +6,7 @@ import {
   previewManualLog,
   type ManualLog,
   type ManualLogForm,
+  type ManualLogPreview,
 } from '@exerta/domain/workout/manualLog';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
@@ -13,6 +14,7 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
+import { useToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { formatTimeOfDay, getDeviceDate, getDeviceTimeZone } from '@/helper/dates';
 import { useCurrentMinute } from '@/hooks/useClock';
@@ -30,9 +32,10 @@ const DEFAULT_VALUES: ManualLogForm = {
   effort: 55,
 };
 
-interface ManualLogState extends ReturnType<typeof previewManualLog> {
+interface ManualLogState {
   form: UseFormReturn<ManualLogForm, unknown, ManualLog>;
   values: ManualLogForm;
+  preview: ManualLogPreview;
   isSaving: boolean;
   saveError: Error | null;
   submitForm: () => void;
@@ -41,6 +44,7 @@ interface ManualLogState extends ReturnType<typeof previewManualLog> {
 export function useManualLogForm(onSaved: (workoutId: string) => void): ManualLogState {
   const user = useUser();
   const now = useCurrentMinute();
+  const { showError } = useToast();
   const save = useSaveWorkout();
   // One ID per form, so a double tap cannot save two workouts.
   const [id] = useState(randomUUID);
@@ -60,7 +64,7 @@ export function useManualLogForm(onSaved: (workoutId: string) => void): ManualLo
     if (isSubmitted) void trigger();
   }, [isSubmitted, trigger, values.hours, values.minutes]);
 
-  const submitForm = form.handleSubmit(async (log) => {
+  async function saveLog(log: ManualLog): Promise<void> {
     if (!(await confirmOverlap(log))) return;
     const profile = buildWorkoutProfile(user, getYear(getDeviceDate(now)));
     save.mutate(
@@ -72,9 +76,14 @@ export function useManualLogForm(onSaved: (workoutId: string) => void): ManualLo
         },
       },
     );
+  }
+
+  // The form focuses an invalid text field, but the start may be scrolled out of view.
+  const submitForm = form.handleSubmit(saveLog, (errors) => {
+    if (errors.startTime) showError('Check the start time.');
   });
 
-  return { ...preview, form, values, isSaving: save.isPending, saveError: save.error, submitForm };
+  return { form, values, preview, isSaving: save.isPending, saveError: save.error, submitForm };
 }
 
 /**

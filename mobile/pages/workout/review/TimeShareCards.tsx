@@ -74,7 +74,7 @@ function TimeShareCard({ title, shares }: { title: string; shares: TimeShare[] }
               variant="label"
               color="muted"
               className="text-right"
-              style={{ minWidth: 42 * fontScale }}>
+              style={{ minWidth: 46 * fontScale }}>
               {percentage}
             </Text>
           </View>

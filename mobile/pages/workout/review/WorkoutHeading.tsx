@@ -29,9 +29,12 @@ export function WorkoutHeading({ workout }: { workout: ReviewedWorkout }): React
           </Text>
           <SyncTag size="small" entityId={workout.id} />
         </View>
-        <Text variant="label" color="muted">
-          {activity} · {formatStart(workout, today)}
-        </Text>
+        <View className="flex-row flex-wrap">
+          <Text variant="label" color="muted">{`${activity} · `}</Text>
+          <Text variant="label" color="muted">
+            {formatStart(workout, today)}
+          </Text>
+        </View>
       </View>
     </View>
   );

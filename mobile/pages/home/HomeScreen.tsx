@@ -14,6 +14,7 @@ import { ActiveChallenges } from '../challenges/ActiveChallenges';
 import { RecentWorkouts } from '../history/RecentWorkouts';
 import { UnreadReportCard } from '../insights/UnreadReportCard';
 import { WeekProgressCard } from '../insights/WeekProgressCard';
+import { PushPromptCard } from '../notifications/PushPromptCard';
 import { StartWorkoutButton } from '../recording/StartWorkoutButton';
 
 export function HomeScreen(): ReactNode {
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactNode {
                 <FirstWorkoutCard />
               )}
               <TodayTiles summary={summary} />
+              {summary.hasWorkouts && <PushPromptCard />}
               <UnreadReportCard />
               <ActiveChallenges />
               <RecentWorkouts />

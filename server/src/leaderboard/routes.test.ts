@@ -1,4 +1,5 @@
 import { buildManualUpload, buildSensorUpload } from '@exerta/domain/test/builders';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { setUpTestServer } from '../../test/testServer';
@@ -151,6 +152,47 @@ it('does not improve a global rank by blocking the leader', async () => {
 
   expect(listRows(leaderboard)).toEqual([[2, 'Maya', 1]]);
   expect(leaderboard.currentUser.rank).toBe(2);
+});
+
+it('counts the people whom the caller follows', async () => {
+  const maya = await server.createTestUser();
+  await followAll(maya, [await server.createTestUser(), await server.createTestUser()]);
+
+  expect((await getLeaderboard(maya, 'scope=friends')).followingCount).toBe(2);
+});
+
+it('improves a global rank when the leader deletes their account', async () => {
+  const maya = await createAthlete('Maya', 1);
+  const leader = await createAthlete('Zoë', 5);
+
+  await leader.delete('/me');
+
+  expect((await getLeaderboard(maya, 'scope=global')).currentUser.rank).toBe(1);
+});
+
+it('keeps each global rank consistent with the points after any saves and deletes', async () => {
+  const athletes = await Promise.all([1, 2, 3].map(() => server.createTestUser()));
+  const steps = fc.record({
+    athleteIndex: fc.nat(2),
+    estimatedEffort: fc.nat(100),
+    isDeleted: fc.boolean(),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(steps, async ({ athleteIndex, estimatedEffort, isDeleted }) => {
+      const upload = buildManualUpload({ durationSec: 120, estimatedEffort });
+      await athletes[athleteIndex].post('/workouts', upload);
+      if (isDeleted) await athletes[athleteIndex].delete(`/workouts/${upload.id}`);
+
+      for (const athlete of athletes) {
+        const { items, currentUser } = await getLeaderboard(athlete, 'scope=global');
+        const higherItems = items.filter((item) => item.effortPoints > currentUser.effortPoints);
+        expect(currentUser.rank).toBe(currentUser.effortPoints > 0 ? higherItems.length + 1 : null);
+      }
+    }),
+    // The steps build on one another, so shrinking one of them would not reproduce a failure.
+    { numRuns: 25, endOnFailure: true },
+  );
 });
 
 it.each(['scope=weekly', 'cursor=invalid', 'limit=101'])('rejects %s', async (queryString) => {

@@ -3,13 +3,18 @@ import { leaderboardQuerySchema, leaderboardSchema } from '@exerta/domain/schema
 import type { ServerContext } from '../context';
 import type { App } from '../http/routes';
 import { getLocalDate } from '../timeZone';
-import { getLeaderboard } from './queries';
+import { prepareLeaderboard } from './queries';
 
 export function registerLeaderboardRoutes(app: App, { db, clock }: ServerContext): void {
+  const readers = {
+    friends: prepareLeaderboard(db, 'friends'),
+    global: prepareLeaderboard(db, 'global'),
+  };
+
   app.get(
     '/leaderboard',
     { schema: { querystring: leaderboardQuerySchema, response: { 200: leaderboardSchema } } },
     ({ user, query }) =>
-      getLeaderboard(db, user.id, getLocalDate(clock.now(), user.timeZone), query),
+      readers[query.scope](user.id, getLocalDate(clock.now(), user.timeZone), query),
   );
 }

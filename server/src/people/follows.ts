@@ -1,37 +1,46 @@
 import { formatInstant } from '@exerta/domain/clock';
-import type { Page } from '@exerta/domain/schemas/common';
-import type { FollowListQuery, Person } from '@exerta/domain/schemas/people';
-import { and, desc, eq } from 'drizzle-orm';
+import type { Page, PageQuery } from '@exerta/domain/schemas/common';
+import type { FollowDirection, Person } from '@exerta/domain/schemas/people';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { getPersonColumns, isFollow, lockUserPair } from './queries';
 import { follows } from './tables';
 import { users } from '../account/tables';
 import type { Database } from '../db/connection';
 import { createNotFoundError, createValidationError } from '../http/errors';
-import { buildPage, isOlderThanCursor } from '../http/pagination';
+import { buildPage, decodeCursor, timeCursorSchema } from '../http/pagination';
 import { canViewPerson } from '../visibility';
+
+type ListFollows = (viewerId: string, query: PageQuery) => Promise<Page<Person>>;
 
 const FOLLOW_COLUMNS = {
   following: { viewerColumn: follows.followerId, personColumn: follows.followeeId },
   followers: { viewerColumn: follows.followeeId, personColumn: follows.followerId },
 };
 
-export async function listFollows(
-  db: Database,
-  viewerId: string,
-  { direction, cursor, limit }: FollowListQuery,
-): Promise<Page<Person>> {
+export function prepareFollowList(db: Database, direction: FollowDirection): ListFollows {
   const { viewerColumn, personColumn } = FOLLOW_COLUMNS[direction];
-  const rows = await db
-    .select({ ...getPersonColumns(viewerId), followedAt: follows.createdAt })
+  const statement = db
+    .select({ ...getPersonColumns(sql.placeholder('viewerId')), followedAt: follows.createdAt })
     .from(follows)
     .innerJoin(users, eq(users.id, personColumn))
     .where(
-      and(eq(viewerColumn, viewerId), isOlderThanCursor(follows.createdAt, personColumn, cursor)),
+      and(
+        eq(viewerColumn, sql.placeholder('viewerId')),
+        sql`(${follows.createdAt}, ${personColumn}) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`,
+      ),
     )
     .orderBy(desc(follows.createdAt), desc(personColumn))
-    .limit(limit + 1);
-  return buildPage(rows, limit, ({ followedAt, id }) => [followedAt, id]);
+    .limit(sql.placeholder('rowLimit'))
+    .prepare(`list_${direction}`);
+
+  return async (viewerId, { cursor, limit }) => {
+    const [cursorTime, cursorId] = cursor
+      ? decodeCursor(cursor, timeCursorSchema)
+      : ['infinity', null];
+    const rows = await statement.execute({ viewerId, cursorTime, cursorId, rowLimit: limit + 1 });
+    return buildPage(rows, limit, ({ followedAt, id }) => [followedAt, id]);
+  };
 }
 
 export async function followPerson(

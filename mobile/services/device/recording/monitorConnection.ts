@@ -11,7 +11,7 @@ const HEART_RATE_MEASUREMENT = '2A37';
 const BATTERY_SERVICE = '180F';
 const BATTERY_LEVEL = '2A19';
 
-const RETRY_DELAY_MS = 2 * SECOND_MS;
+const MIN_ATTEMPT_INTERVAL_MS = 2 * SECOND_MS;
 
 /** On Android, much faster than `autoConnect` when the monitor is in range. */
 const DIRECT_CONNECTION: ConnectionOptions = { timeout: 5 * SECOND_MS };
@@ -26,6 +26,10 @@ export function maintainConnection(deviceId: string, listener: MonitorListener):
   async function runAttempts(): Promise<void> {
     let options = DIRECT_CONNECTION;
     while (!signal.aborted) {
+      // Measured from the attempt's start, so a lost connection is retried before iOS suspends the app.
+      const minimumInterval = new Promise((resolve) =>
+        setTimeout(resolve, MIN_ATTEMPT_INTERVAL_MS),
+      );
       try {
         await getBleManager().connectToDevice(deviceId, options);
         await getBleManager().discoverAllServicesAndCharacteristicsForDevice(deviceId);
@@ -33,8 +37,8 @@ export function maintainConnection(deviceId: string, listener: MonitorListener):
       } catch {
         // A failed discovery or subscription leaves the monitor connected.
         await cancelConnection(deviceId);
-        await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
       }
+      await minimumInterval;
       options = PENDING_CONNECTION;
     }
   }

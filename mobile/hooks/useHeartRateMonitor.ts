@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@exerta/domain/clock';
-import { VALID_HEART_RATE } from '@exerta/domain/effort';
+import { HEART_RATE_HOLD_SEC } from '@exerta/domain/recording/EffortTracker';
+import { isValidReading } from '@exerta/domain/recording/events';
 import { useEffect, useState } from 'react';
 
 import {
@@ -34,15 +35,14 @@ export function useBluetoothStatus(): BluetoothStatus | null {
 export function useMonitorPreview(deviceId: string): MonitorConnection & { hr: number | null } {
   const { heartRateMonitor } = useServices().recording;
   const [connection, setConnection] = useState(DISCONNECTED);
-  const [hr, setHr] = useExpiringState<number>(10 * SECOND_MS);
+  const [hr, setHr] = useExpiringState<number>(HEART_RATE_HOLD_SEC * SECOND_MS);
 
   useEffect(
     () =>
       heartRateMonitor.watchDevice(deviceId, {
         onConnectionChange: setConnection,
         onReading(reading) {
-          if (reading.hr >= VALID_HEART_RATE.min && reading.hr <= VALID_HEART_RATE.max)
-            setHr(reading.hr);
+          if (isValidReading({ kind: 'heartRate', hr: reading.hr })) setHr(reading.hr);
         },
       }),
     [deviceId, heartRateMonitor, setHr],

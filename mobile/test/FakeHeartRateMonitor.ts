@@ -13,6 +13,7 @@ export const FAKE_MONITOR_DEVICE: MonitorDevice = { id: 'monitor-1', name: 'Ches
 export class FakeHeartRateMonitor implements HeartRateMonitor {
   readonly deviceListeners = new Set<MonitorListener>();
   devicesInRange = [FAKE_MONITOR_DEVICE];
+  hasScanError = false;
   private readonly statusListeners = new Set<(status: BluetoothStatus) => void>();
   private status: BluetoothStatus = 'ready';
   private connection: MonitorConnection = { isConnected: true, batteryPct: 80 };
@@ -27,8 +28,9 @@ export class FakeHeartRateMonitor implements HeartRateMonitor {
     return () => this.statusListeners.delete(listener);
   }
 
-  scanDevices(onDevice: (device: MonitorDevice) => void) {
-    this.devicesInRange.forEach((device) => onDevice(device));
+  scanDevices(onDevice: (device: MonitorDevice) => void, onError: () => void) {
+    if (this.hasScanError) onError();
+    else this.devicesInRange.forEach((device) => onDevice(device));
     return () => {};
   }
 

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { useGpsSignal, useLocationAccess, usePedometerAccess } from '@/hooks/useSensorAccess';
 import { useThemeColors } from '@/hooks/useThemeColors';
 

@@ -44,11 +44,8 @@ it('keeps only the effort of a hidden second', () => {
   expect(anonymizeSamples(buildSamples([0, 500, 1000]))[0]).toEqual({ t: 0, effort: 70 });
 });
 
-it('leaves the hidden seconds out of the cumulative fields', () => {
-  expect(listVisibleSamples([0, 190, 210, 190, 0, 190, 210, 1000])).toMatchObject([
-    { distanceM: 20, steps: 100 },
-    { distanceM: 40, steps: 200 },
-  ]);
+it.each(['distanceM', 'steps'])('removes the cumulative %s from a route', (field) => {
+  expect(listVisibleSamples([0, 500, 1000])[0]).not.toHaveProperty(field);
 });
 
 it('makes the altitude relative to the start', () => {

@@ -30,42 +30,21 @@ function makeAltitudeRelative(samples: Sample[]): Sample[] {
   );
 }
 
-/**
- * Keeps only the effort of every second near the start or the finish, also in mid-workout. The
- * cumulative fields skip those seconds, or they would give the path length to the hidden end.
- */
+/** Keeps only the effort of every second near the start or the finish, also in mid-workout. */
 function hidePrivacyZones(samples: Sample[]): Sample[] {
   const start = samples.find(isLocated);
   const finish = samples.findLast(isLocated);
   if (!start || !finish) return samples;
 
-  const countVisibleDistance = createVisibleCounter();
-  const countVisibleSteps = createVisibleCounter();
   let isHidden = true;
-  return samples.map((sample) => {
+  // At any visible position, a cumulative field would give the path length to a hidden end.
+  return samples.map(({ distanceM, steps, ...sample }) => {
     // A sample without a position belongs with the last one that had a position.
     if (isLocated(sample)) {
       isHidden = [start, finish].some((end) => calculateDistanceM(end, sample) <= PRIVACY_RADIUS_M);
     }
-    const distanceM = countVisibleDistance(sample.distanceM, isHidden);
-    const steps = countVisibleSteps(sample.steps, isHidden);
-    return isHidden ? { t: sample.t, effort: sample.effort } : { ...sample, distanceM, steps };
+    return isHidden ? { t: sample.t, effort: sample.effort } : sample;
   });
-}
-
-/** Takes the successive values of a cumulative field, and returns them without the hidden part. */
-type VisibleCounter = (total: number | null | undefined, isHidden: boolean) => number | undefined;
-
-function createVisibleCounter(): VisibleCounter {
-  let previousTotal = 0;
-  let visibleTotal = 0;
-  return (total, isHidden) => {
-    if (typeof total !== 'number') return undefined;
-    const increase = Math.max(0, total - previousTotal);
-    previousTotal += increase;
-    if (!isHidden) visibleTotal += increase;
-    return roundTo(visibleTotal, 1);
-  };
 }
 
 /** Moves the route's mean position to 0,0, where a degree is equally long in both directions. */

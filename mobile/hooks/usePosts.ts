@@ -42,7 +42,7 @@ export function usePost(postId: string): QueryState<Post | null> {
   const mutations = usePendingMutations();
   const { data, error, refetch } = useQuery({
     queryKey: POST_KEYS.getDetail(postId),
-    queryFn: () => loadPost(account, postId),
+    queryFn: ({ signal }) => loadPost(account, postId, signal),
     initialData: () => findListedPost(account.queryClient, postId),
     // The lists hold the lasting copy.
     gcTime: 0,
@@ -75,8 +75,14 @@ function usePendingMutations(): Mutation[] {
 }
 
 /** Also updates the post in the lists, which the user returns to. */
-async function loadPost({ api, queryClient }: Account, postId: string): Promise<Post | null> {
+async function loadPost(
+  { api, queryClient }: Account,
+  postId: string,
+  signal: AbortSignal,
+): Promise<Post | null> {
   const post = (await fetchPost(api, postId).catch(ignoreNotFound)) ?? null;
+  // A cancelled request predates a mutation that the lists already hold.
+  if (signal.aborted) return post;
   updateCachedPages<Post>(queryClient, POST_KEYS.lists, (posts) =>
     posts.flatMap((listedPost) => (listedPost.id === postId ? (post ?? []) : listedPost)),
   );

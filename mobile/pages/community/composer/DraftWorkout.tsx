@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -75,7 +76,7 @@ function WorkoutChoices({ onSelect }: { onSelect: (workoutId: string) => void })
   return (
     <QueryContent query={list} skeletonHeights={[56, 56, 56]}>
       {(workouts) => (
-        <>
+        <View className="gap-5">
           {workouts.length === 0 && (
             <EmptyState
               icon="fitness-outline"
@@ -89,7 +90,7 @@ function WorkoutChoices({ onSelect }: { onSelect: (workoutId: string) => void })
           {list.hasNextPage && (
             <Button variant="raised" label="Show older workouts" onPress={list.loadNextPage} />
           )}
-        </>
+        </View>
       )}
     </QueryContent>
   );

@@ -1,7 +1,10 @@
+import type { Post } from '@exerta/domain/schemas/post';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 
 import { PagedList } from '@/components/ui/PagedList';
+import { useOutboxItems } from '@/hooks/useOutbox';
 import { usePostList } from '@/hooks/usePosts';
 
 import { PostCard } from './PostCard';
@@ -16,9 +19,21 @@ interface PostListProps {
 
 export function PostList({ authorId, header, emptyState }: PostListProps): ReactNode {
   const navigation = useNavigation();
+  const list = usePostList(authorId);
+  const listRef = useRef<FlashListRef<Post>>(null);
+  const unsentPostId = useOutboxItems().find(
+    (item) => item.entityId === list.data?.[0]?.id,
+  )?.entityId;
+
+  // Shows the post that the user has just written.
+  useEffect(() => {
+    if (unsentPostId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [unsentPostId]);
+
   return (
     <PagedList
-      list={usePostList(authorId)}
+      ref={listRef}
+      list={list}
       ListHeaderComponent={header}
       keyExtractor={(post) => post.id}
       getItemType={(post) => post.kind}

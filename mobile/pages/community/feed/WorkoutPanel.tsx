@@ -8,6 +8,7 @@ import {
 import type { PublicUser } from '@exerta/domain/schemas/publicUser';
 import type { SharedWorkout } from '@exerta/domain/schemas/sharedWorkout';
 import type { Units } from '@exerta/domain/units';
+import { calculateAverageSpeed } from '@exerta/domain/workout/distances';
 import type { RouteShape } from '@exerta/domain/workout/routeShape';
 import { isEstimated } from '@exerta/domain/workout/timeline';
 import { useNavigation } from '@react-navigation/native';
@@ -70,10 +71,9 @@ export function WorkoutPanel({ workout, routeShape, author }: WorkoutPanelProps)
 }
 
 function describeWorkout(workout: SharedWorkout, units: Units): string {
-  const { type, durationSec, distanceM } = workout;
-  const details = [formatDuration(durationSec)];
-  if (distanceM)
-    details.push(joinQuantity(formatPaceOrSpeed(type, distanceM / durationSec, units)));
+  const details = [formatDuration(workout.durationSec)];
+  const speedMps = calculateAverageSpeed(workout);
+  if (speedMps) details.push(joinQuantity(formatPaceOrSpeed(workout.type, speedMps, units)));
   if (isEstimated(workout)) details.push('Estimated');
   return details.join(' · ');
 }

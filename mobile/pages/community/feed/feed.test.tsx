@@ -1,0 +1,112 @@
+import { buildWorkout } from '@exerta/domain/test/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPost, COACH, OWN_AUTHOR } from '@/test/buildPost';
+import { fakeApi, stubRecentWorkouts } from '@/test/fakeApi';
+import { openFeed, pressButton, stubFeed } from '@/test/feed';
+import { renderApp, restartApp } from '@/test/renderApp';
+
+const POST_URL = `/posts/${buildPost().id}`;
+
+async function renderFeed(post = buildPost()) {
+  stubFeed([post]);
+  await renderApp();
+  await openFeed();
+}
+
+function disconnectServer() {
+  fakeApi.reset();
+  fakeApi.onAny().networkError();
+}
+
+describe('a like', () => {
+  it('counts once after the server has acknowledged it', async () => {
+    fakeApi.onPost(`${POST_URL}/likes`).reply(204);
+    await renderFeed(buildPost({ likeCount: 2 }));
+
+    await pressButton('Like, 2 likes');
+
+    expect(screen.getByRole('button', { name: 'Unlike, 3 likes' })).toBeOnTheScreen();
+  });
+
+  it('stays pending after an offline restart', async () => {
+    await renderFeed();
+    disconnectServer();
+    await pressButton('Like, 0 likes');
+
+    await restartApp();
+    await openFeed();
+
+    expect(screen.getByRole('button', { name: 'Unlike, 1 like' })).toBeOnTheScreen();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+});
+
+describe('a comment', () => {
+  beforeEach(async () => {
+    await renderFeed();
+    await pressButton('0 comments');
+  });
+
+  it('is counted and shown as pending while offline', async () => {
+    disconnectServer();
+
+    fireEvent.changeText(screen.getByLabelText('Comment'), 'Enjoy it');
+    await pressButton('Send');
+
+    expect(screen.getByText('Enjoy it')).toBeOnTheScreen();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '1 comment' })).toBeOnTheScreen();
+  });
+
+  it('names the limit when it is too long', () => {
+    fireEvent.changeText(screen.getByLabelText('Comment'), 'a'.repeat(501));
+
+    expect(screen.getByText('A comment can have at most 500 characters.')).toBeOnTheScreen();
+  });
+});
+
+it('says that an opened post has since been deleted', async () => {
+  await renderFeed();
+  fakeApi.onGet(POST_URL).reply(404);
+
+  await pressButton('0 comments');
+
+  expect(await screen.findByText('This post isn’t available')).toBeOnTheScreen();
+});
+
+it('hides a post that is deleted offline', async () => {
+  await renderFeed(buildPost({ author: OWN_AUTHOR }));
+  disconnectServer();
+
+  await pressButton('Post options');
+  await pressButton('Delete post');
+  await pressButton('Delete');
+
+  expect(screen.getByText('Training is better together')).toBeOnTheScreen();
+});
+
+it('hides the post of a workout that is deleted offline', async () => {
+  const workout = buildWorkout({ title: 'Canal loop' });
+  stubRecentWorkouts([workout]);
+  await renderFeed(buildPost({ author: OWN_AUTHOR, workoutId: workout.id, workout }));
+  disconnectServer();
+
+  await pressButton(/Canal loop/);
+  await pressButton('Workout options');
+  await pressButton('Delete workout');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Training is better together')).toBeOnTheScreen();
+});
+
+it('reports another person’s post with the chosen reason', async () => {
+  fakeApi.onPost('/reports').reply(204);
+  await renderFeed(buildPost({ author: COACH }));
+
+  await pressButton('Post options');
+  await pressButton(/Report post/);
+  await pressButton('Spam or a scam');
+
+  expect(JSON.parse(fakeApi.history.post[0].data)).toMatchObject({ reason: 'spam' });
+});

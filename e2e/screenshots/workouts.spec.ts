@@ -10,7 +10,7 @@ function scrollToText(app, text) {
 }
 
 function tapChart(app) {
-  return app.getByRole('slider', /chart/).click({ position: { x: 205, y: 60 } });
+  return app.getByRole('slider', /chart/).click({ position: { x: 150, y: 60 } });
 }
 
 async function openWorkout(app, name) {
@@ -88,7 +88,7 @@ test('Compare', async ({ app, captureScreen }) => {
   await captureScreen('compare-picker');
 
   await app
-    .getByRole('button', /Park intervals/)
+    .getByRole('button', /Canal loop/)
     .first()
     .click();
   await tapChart(app);
@@ -117,4 +117,12 @@ test('Manual log', async ({ app, captureScreen }) => {
   await app.pressButton('Back');
   await app.openTab('History');
   await captureScreen('history-offline');
+});
+
+test('Another user’s workout', async ({ app, captureScreen }) => {
+  await app.openAs(TEST_LOGINS.runner);
+  await app.openTab('Community');
+  await app.getByRole('img', /Route map/).first().click();
+  await tapChart(app);
+  await captureScreen('review-shared');
 });

@@ -1,6 +1,9 @@
+import { addWeeks, listWeekStarts } from '@exerta/domain/insights/weeks';
 import { addDays, getWeekStart } from '@exerta/domain/localDate';
 import type { WorkoutProfile } from '@exerta/domain/schemas/profile';
 import type { ServerContext } from '@exerta/server/context';
+import { generateInsights } from '@exerta/server/insights/generation';
+import { markInsightRead } from '@exerta/server/insights/queries';
 import { getLocalDate } from '@exerta/server/timeZone';
 
 import { createSeedUser, type SeedAccount, type SeedUser } from './accounts';
@@ -40,6 +43,12 @@ async function seedHistory(
       const localDate = addDays(firstMonday, weekIndex * 7 + weekdayIndex);
       await saveSeedWorkout(context, user, getSeedTime(user, localDate, localTime), content);
     }
+  }
+
+  // A regular user has read every report but the newest.
+  await generateInsights(context.db, user.id, context.clock.now());
+  for (const weekStart of listWeekStarts(firstMonday, addWeeks(getWeekStart(today), -2))) {
+    await markInsightRead(context.db, user.id, weekStart);
   }
   return user;
 }

@@ -1,4 +1,5 @@
 import { calculateEffortPoints } from '../effort';
+import { formatCount } from '../format';
 import { listWeekDates, type LocalDate } from '../localDate';
 import { sumBy } from '../math';
 import type { ReportDay } from '../schemas/insightReport';
@@ -34,6 +35,14 @@ export function buildReportDay(workouts: AnalyzedWorkout[], localDate: LocalDate
 /** Returns the time in zones 4 and 5. */
 export function sumHighIntensitySec(zoneSec: ZoneValues): number {
   return getZoneValue(zoneSec, 4) + getZoneValue(zoneSec, 5);
+}
+
+/** Formats as "1 rest day · 2 hard days". */
+export function formatDayCounts(days: ReportDay[]): string {
+  const restDayCount = days.filter((day) => day.workoutCount === 0).length;
+  const hardDayCount = days.filter((day) => day.isHard).length;
+  const restDays = restDayCount === 0 ? 'No rest day' : formatCount(restDayCount, 'rest day');
+  return hardDayCount === 0 ? restDays : `${restDays} · ${formatCount(hardDayCount, 'hard day')}`;
 }
 
 export function countActiveDays(workouts: AnalyzedWorkout[]): number {

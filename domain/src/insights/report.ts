@@ -11,7 +11,12 @@ import { checkFollowUp, selectTip } from './tips/tips';
 import { averageActiveWeeks, countMissingBaselineWeeks, listLoadWeeks } from './trainingLoad';
 import { analyzeWeek, LOOKBACK_WEEK_COUNT, type EarlierReport } from './weekAnalysis';
 import type { AnalyzedWorkout } from './workoutMetrics';
-import type { ReportDetails, ReportSummary, WeeklyReport } from '../schemas/insightReport';
+import {
+  reportWorkoutSchema,
+  type ReportDetails,
+  type ReportSummary,
+  type WeeklyReport,
+} from '../schemas/insightReport';
 import { sumWorkouts } from '../workout/totals';
 
 /**
@@ -83,14 +88,12 @@ function buildDetails(week: TipInput, summaries: ReportSummary[]): ReportDetails
     priorTotals: sumWorkouts(week.priorWeekWorkouts),
     activityTotals: sumByActivity(workouts),
     days: week.days,
-    weekWorkouts: workouts.map(({ id, type, localDate, durationSec, avgEffort, effortSec }) => ({
-      id,
-      type,
-      localDate,
-      durationSec,
-      avgEffort,
-      effortPoints: calculateEffortPoints(effortSec),
-    })),
+    weekWorkouts: workouts.map((workout) =>
+      reportWorkoutSchema.parse({
+        ...workout,
+        effortPoints: calculateEffortPoints(workout.effortSec),
+      }),
+    ),
     loadWeeks: listLoadWeeks(summaries, weekStart),
     missingBaselineWeekCount:
       week.load.loadRatio === null ? countMissingBaselineWeeks(recentWorkouts, weekStart) : 0,

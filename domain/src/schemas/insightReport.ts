@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, localDateSchema } from './common';
-import { activityTypeSchema, zoneValuesSchema } from './workout';
+import { activityTypeSchema, workoutSchema, zoneValuesSchema } from './workout';
 
 // The three parts of a weekly report. They are stored as JSON and parsed on every read, so a new
 // field needs a `.default()`, and an existing field keeps its name and type.
@@ -39,13 +39,16 @@ const totalsSchema = z.object({
   zoneSec: zoneValuesSchema,
 });
 
-export const reportWorkoutSchema = z.object({
-  id: idSchema,
-  type: activityTypeSchema,
-  localDate: localDateSchema,
-  durationSec: z.int(),
-  avgEffort: z.int(),
-  effortPoints: z.number(),
+export const reportWorkoutSchema = workoutSchema.pick({
+  id: true,
+  type: true,
+  source: true,
+  localDate: true,
+  durationSec: true,
+  distanceM: true,
+  avgEffort: true,
+  effortPoints: true,
+  zoneSec: true,
 });
 
 const reportDaySchema = z.object({

@@ -1,5 +1,39 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useActivitySummary } from '@/hooks/useActivitySummary';
+import { useInsightList } from '@/hooks/useInsights';
+
+import { FirstReportCard } from './FirstReportCard';
+import { InsightCard } from './InsightCard';
+import { WeekProgressCard } from './WeekProgressCard';
 
 export function InsightsScreen(): ReactNode {
-  return null;
+  const { data: summary, refetch: refetchSummary } = useActivitySummary();
+  const { refetch: refetchList, ...list } = useInsightList();
+  // A report can appear while the app is open, and without push permission nothing announces it.
+  useFocusEffect(useCallback(() => void refetchList(), [refetchList]));
+
+  return (
+    <Screen header={<TabHeader title="Insights" />}>
+      <PagedList
+        list={{ ...list, refetch: () => Promise.all([refetchList(), refetchSummary()]) }}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            {summary && <WeekProgressCard title="This week so far" summary={summary} />}
+            <SectionHeader title="Weekly reports" />
+          </View>
+        }
+        keyExtractor={(insight) => insight.id}
+        renderItem={({ item }) => <InsightCard insight={item} />}
+        skeletonHeight={130}
+        emptyState={<FirstReportCard />}
+      />
+    </Screen>
+  );
 }

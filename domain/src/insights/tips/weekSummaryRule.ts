@@ -21,9 +21,12 @@ import { defineTipRule, type Tip } from './tipRule';
 
 const paramsSchema = z.object({
   record: personalRecordSchema.nullable(),
-  topWorkout: reportWorkoutSchema
-    .pick({ type: true, localDate: true, effortPoints: true })
-    .extend({ distanceM: z.number().nullable() }),
+  topWorkout: reportWorkoutSchema.pick({
+    type: true,
+    localDate: true,
+    distanceM: true,
+    effortPoints: true,
+  }),
   /** How many workouts have the points of `topWorkout`. */
   topWorkoutCount: z.int(),
   activeWeekStreak: z.int(),

@@ -1,0 +1,37 @@
+import { REPORT_HOUR } from '@exerta/domain/insights/weeks';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { formatLocalDate, formatTimeOfDay } from '@/helper/dates';
+import { useNextReportDate } from '@/hooks/useInsights';
+
+import { StartWorkoutButton } from '../recording/StartWorkoutButton';
+
+export function FirstReportCard(): ReactNode {
+  const reportDate = useNextReportDate();
+  const reportTime = formatTimeOfDay(parseISO(reportDate).setHours(REPORT_HOUR));
+  return (
+    <Card title="Your first report is on its way">
+      <Text color="muted" className="-mt-2">
+        It arrives on {formatLocalDate(reportDate, 'EEEE d MMMM')} at {reportTime}.
+      </Text>
+      <ListRow icon="stats-chart" title="What you did" subtitle="Totals, zones and highlights" />
+      <ListRow
+        icon="pulse"
+        iconColor="violetText"
+        title="How it compares"
+        subtitle="Against your own usual week"
+      />
+      <ListRow
+        icon="bulb"
+        iconColor="zone3Text"
+        title="What to do next"
+        subtitle="One tip and a target"
+      />
+      <StartWorkoutButton variant="primary" />
+    </Card>
+  );
+}

@@ -59,8 +59,13 @@ export class MovementTracker {
     if (!interval) return;
     if (interval !== this.lastFixInterval) this.route.startSegment();
     this.lastFixInterval = interval;
-    this.route.addFix({ lat, lon, speedMps, activeMs: getActiveMs(interval, elapsedMs) });
-    if (isValidAltitude(altitudeM)) this.addAltitude('gps', altitudeM, elapsedMs);
+    const activeMs = getActiveMs(interval, elapsedMs);
+    const result = this.route.addFix({ lat, lon, speedMps, activeMs });
+
+    // The altitude of a wrong position is wrong too.
+    if (result === 'rejected' || !isValidAltitude(altitudeM)) return;
+    if (result === 'relocated') this.elevation.startSegment();
+    this.addAltitude('gps', altitudeM, elapsedMs);
   }
 
   addAltitude(source: AltitudeSource, altitudeM: number, elapsedMs: number): void {

@@ -16,6 +16,8 @@ interface Fix extends Coordinate {
   speedMps: number | null;
 }
 
+type FixResult = 'accepted' | 'rejected' | 'relocated';
+
 /** An accepted fix. `value` is the cumulative distance in meters. */
 export type TrackPoint = Coordinate & TimedValue;
 
@@ -33,27 +35,28 @@ export class RouteTracker {
     this.rejectedFixes = [];
   }
 
-  addFix(fix: Fix): void {
+  addFix(fix: Fix): FixResult {
     const lastPoint = this.points.at(-1);
     if (!lastPoint || this.points.length === this.segmentStartIndex) {
-      this.acceptFix(fix, lastPoint?.value ?? 0);
-    } else if (this.isJump(lastPoint, fix)) {
-      this.rejectFix(fix);
-    } else {
-      this.acceptFix(fix, lastPoint.value + calculateDistanceM(lastPoint, fix));
+      return this.acceptFix(fix, lastPoint?.value ?? 0);
     }
+    if (this.isJump(lastPoint, fix)) return this.rejectFix(fix);
+    return this.acceptFix(fix, lastPoint.value + calculateDistanceM(lastPoint, fix));
   }
 
-  private acceptFix({ lat, lon, activeMs }: Fix, distanceM: number): void {
+  private acceptFix({ lat, lon, activeMs }: Fix, distanceM: number): FixResult {
     this.points.push({ lat, lon, activeMs, value: distanceM });
     this.rejectedFixes = [];
+    return 'accepted';
   }
 
-  private rejectFix(fix: Fix): void {
+  private rejectFix(fix: Fix): FixResult {
     const previousFix = this.rejectedFixes.at(-1);
     if (previousFix && this.isJump(previousFix, fix)) this.rejectedFixes = [];
     this.rejectedFixes.push(fix);
-    if (this.rejectedFixes.length === RELOCATION_FIX_COUNT) this.relocateRoute(this.rejectedFixes);
+    if (this.rejectedFixes.length < RELOCATION_FIX_COUNT) return 'rejected';
+    this.relocateRoute(this.rejectedFixes);
+    return 'relocated';
   }
 
   private relocateRoute(fixes: Fix[]): void {

@@ -5,11 +5,14 @@ import type { Workout } from '@exerta/domain/schemas/workout';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
+import { useCallback, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getDeviceTimeZone } from '@/helper/dates';
 import type { LiveWorkout } from '@/recording/liveWorkout';
 import type { WorkoutRecorder } from '@/recording/WorkoutRecorder';
+import { subscribeToForeground } from '@/services/appState';
 import { enqueueWorkoutCreate } from '@/store/outbox/workoutMutations';
 
 import { useAccount } from './useAccount';
@@ -22,9 +25,22 @@ export function useRecorder(): WorkoutRecorder {
   return useRuntime().recorderManager.getRecorder(useAccount().userId);
 }
 
-/** Re-renders every second during a workout. */
+/** Re-renders every second during a workout, except in the background, to save the battery. */
 export function useLiveWorkout(): LiveWorkout | null {
-  return useStore(useRecorder().store, ({ workout }) => workout);
+  const { store } = useRecorder();
+  const subscribeWhileVisible = useCallback(
+    (listener: () => void) => {
+      const subscriptions = [
+        subscribeToForeground(listener),
+        store.subscribe(() => {
+          if (AppState.currentState !== 'background') listener();
+        }),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribeWhileVisible, store.getState).workout;
 }
 
 /** Returns the workout that a killed process left, until the user resumes, saves or discards it. */

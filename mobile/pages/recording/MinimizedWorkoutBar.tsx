@@ -30,7 +30,7 @@ export function MinimizedWorkoutBar(): ReactNode {
   const effortText = effort === null ? '' : `, effort ${effort}`;
   return (
     <View
-      className="min-h-16 flex-row items-center rounded-card bg-raised pr-2"
+      className="min-h-16 flex-row items-center rounded-card border border-border bg-card pr-2.5 dark:bg-raised"
       style={FLOATING_SHADOW}>
       <Pressable
         aria-label={`Open workout: ${title}, ${status}${effortText}`}

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 
 import { useIsCompact } from './useIsCompact';
 
-const COMPACT_SPACING = { paddingVertical: 10, rowGap: 4 };
+const COMPACT_SPACING = { paddingVertical: 10, rowGap: 6 };
 const REGULAR_SPACING = { paddingVertical: 14, rowGap: 10 };
 
 export function LiveCard({ children }: PropsWithChildren): ReactNode {

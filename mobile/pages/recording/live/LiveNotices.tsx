@@ -15,7 +15,7 @@ const FAILURE_NOTICES: Record<RecorderFailure, { title: string; message: string 
   },
   location: {
     title: 'GPS couldn’t start',
-    message: 'Recording without a map or distance. Check Exerta’s location access.',
+    message: 'Recording without a map or distance. Check location access for next time.',
   },
 };
 

@@ -34,6 +34,8 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>): R
   }
 
   if (!workout) return null;
+  // A small screen has no room for both the notice and the target above the figures.
+  const isTargetLast = isCompact && workout.figures.monitorStatus === 'lost';
   return (
     <Screen
       hasSyncBanner={false}
@@ -53,8 +55,9 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>): R
             <TimerGauge workout={workout} />
           )}
           <LiveNotices workout={workout} />
-          <TargetCard workout={workout} />
+          {!isTargetLast && <TargetCard workout={workout} />}
           <FiguresCard workout={workout} />
+          {isTargetLast && <TargetCard workout={workout} />}
         </View>
       </ScrollView>
       <FinishPrompts flow={finishFlow} />

@@ -5,7 +5,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -37,7 +37,6 @@ export function TargetCard({ workout: { setup, figures } }: { workout: LiveWorko
     );
   }
 
-  const zone = getZone(target.targetLow);
   const nextStep = setup.planSteps[stepIndex + 1];
   const details = [
     `Target ${target.targetLow}–${target.targetHigh}`,
@@ -46,27 +45,26 @@ export function TargetCard({ workout: { setup, figures } }: { workout: LiveWorko
   ];
   return (
     <LiveCard>
-      <View className="flex-row items-center gap-2.5">
+      <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <View className="min-h-7 flex-row items-center gap-2">
-            <Text weight="semibold" numberOfLines={2} className="flex-1">
-              {step?.name ?? formatZone(zone)}
-            </Text>
-            {targetStatus && !figures.isPaused && <Tag {...STATUS_TAGS[targetStatus]} />}
-          </View>
+          <Text weight="semibold" numberOfLines={2}>
+            {step?.name ?? formatZone(getZone(target.targetLow))}
+          </Text>
           <Text variant="label" color="muted" isTabular>
             {details.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        {step?.durationSec === null && (
-          <IconButton
-            variant="primary"
-            icon={nextStep ? 'play-skip-forward' : 'checkmark'}
-            label={nextStep ? `Next step: ${nextStep.name}` : 'Complete plan'}
-            onPress={() => applyAction('nextStep')}
-          />
-        )}
+        {targetStatus && !figures.isPaused && <Tag {...STATUS_TAGS[targetStatus]} />}
       </View>
+      {step?.durationSec === null && (
+        <Button
+          variant="raised"
+          size="small"
+          icon={nextStep ? 'play-skip-forward' : 'checkmark'}
+          label={nextStep ? `Next: ${nextStep.name}` : 'Complete plan'}
+          onPress={() => applyAction('nextStep')}
+        />
+      )}
       {step && step.durationSec !== null && (
         <ProgressBar
           label="Step progress"

@@ -3,7 +3,7 @@ import { formatElevation, formatPaceOrSpeed, joinQuantity } from '../format';
 import type { Sample } from '../schemas/timeline';
 import type { Units } from '../units';
 import { buildSpeedSeries } from './distances';
-import type { Series } from './series';
+import { findExtent, type Series } from './series';
 
 const METRICS = ['effort', 'hr', 'speedMps', 'altM'] as const;
 
@@ -31,6 +31,15 @@ export function listRecordedMetrics(workoutSeries: MetricSeries[]): Metric[] {
   return METRICS.filter((metric) =>
     workoutSeries.every((series) => series[metric].some((value) => value !== null)),
   );
+}
+
+/** Returns the first metric that varies, because an estimated effort is a flat line. */
+export function selectInitialMetric(series: MetricSeries): Metric {
+  const varyingMetric = METRICS.find((metric) => {
+    const { min, max } = findExtent(series[metric]);
+    return min < max;
+  });
+  return varyingMetric ?? 'effort';
 }
 
 export function getMetricLabel(metric: Metric, { type, units }: MetricFormat): string {

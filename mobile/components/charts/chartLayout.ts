@@ -106,7 +106,9 @@ function buildGapPath(segments: SeriesPoint[][], durationSec: number, xScale: Sc
     const startT = (segments[index - 1]?.at(-1)?.t ?? -1) + 1;
     const endT = segments[index]?.[0]?.t ?? durationSec;
     if (startT === endT) return '';
-    const right = Math.max(xScale(endT), xScale(startT) + MIN_GAP_WIDTH);
+    // Sensors take a few seconds to start, which is not worth highlighting.
+    const minWidth = startT === 0 ? 0 : MIN_GAP_WIDTH;
+    const right = Math.max(xScale(endT), xScale(startT) + minWidth);
     return buildRectanglePath(xScale(startT), right, PLOT.top, PLOT.bottom);
   }).join('');
 }

@@ -3,6 +3,7 @@ import type { Timeline } from '@exerta/domain/schemas/timeline';
 import {
   buildMetricSeries,
   formatReading,
+  selectInitialMetric,
   type Metric,
   type MetricFormat,
 } from '@exerta/domain/workout/metrics';
@@ -28,8 +29,6 @@ interface TimelineCardProps {
 /** The route and the chart, which share one cursor. */
 export function TimelineCard({ timeline, format }: TimelineCardProps): ReactNode {
   const { samples, targets } = timeline;
-  const [metric, setMetric] = useState<Metric>('effort');
-  const [cursorT, setCursorT] = useState<number | null>(null);
   const shape = useMemo(() => buildRouteShape(timeline, MAX_ROUTE_POINT_COUNT), [timeline]);
   const series = useMemo(() => buildMetricSeries(samples), [samples]);
   const data = useMemo(
@@ -37,6 +36,8 @@ export function TimelineCard({ timeline, format }: TimelineCardProps): ReactNode
     [series, targets, format],
   );
   const gapSec = useMemo(() => samples.filter(({ effort }) => effort === null).length, [samples]);
+  const [metric, setMetric] = useState(() => selectInitialMetric(series));
+  const [cursorT, setCursorT] = useState<number | null>(null);
 
   function getReadings(t: number): CursorReading[] {
     const secondaryReadings = SECONDARY_METRICS.flatMap((otherMetric) => {

@@ -69,7 +69,7 @@ export function StartWorkoutScreen({ navigation, route }: ScreenProps<'StartWork
 
   return (
     <Screen
-      header={<ScreenHeader title={plan?.title ?? 'Start workout'} />}
+      header={<ScreenHeader title="Start workout" />}
       hasSyncBanner={false}
       footer={
         <Button

@@ -19,13 +19,22 @@ import { getStreak } from '../workouts/dailyTotals';
  * from a user's workouts starts with it, which serializes them per user.
  */
 export async function lockUser(transaction: Database, userId: string): Promise<UserRow> {
+  const row = await lockUserIfExists(transaction, userId);
+  if (!row) throw createUnauthorizedError();
+  return row;
+}
+
+/** Like `lockUser`, for a job, which can run after its user was deleted. */
+export async function lockUserIfExists(
+  transaction: Database,
+  userId: string,
+): Promise<UserRow | null> {
   const [row] = await transaction
     .select()
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
-  if (!row) throw createUnauthorizedError();
-  return row;
+  return row ?? null;
 }
 
 export async function getUser(db: Database, userId: string, now: number): Promise<User> {

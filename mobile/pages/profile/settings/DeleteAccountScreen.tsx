@@ -16,7 +16,7 @@ import { useUser } from '@/hooks/useUser';
 const DELETED_DATA = [
   { icon: 'pulse', title: 'Workouts and reports', subtitle: 'Also any unsynced or in progress' },
   { icon: 'chatbubbles', title: 'Posts and photos', subtitle: 'With your comments and likes' },
-  { icon: 'trophy', title: 'Streaks and badges', subtitle: 'With your challenges' },
+  { icon: 'trophy', title: 'Streaks and badges', subtitle: 'With your challenge progress' },
   { icon: 'people', title: 'Profile and friends', subtitle: 'Who you follow and who follows you' },
   { icon: 'clipboard', title: 'Plans you bought', subtitle: 'A new account won’t have them' },
 ] as const;

@@ -80,7 +80,6 @@ export function ProfileSetupScreen(): ReactNode {
   );
 }
 
-// The `uk` system has miles on roads, but kilometers and kilograms in sport.
 function getDeviceUnits(): Units {
   return getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric';
 }

@@ -62,6 +62,6 @@ export const QUESTION_STEPS: (SetupStep & { field: keyof ProfileFormValues })[] 
 /** Follows the questions, and saves the profile. */
 export const SUMMARY_STEP: SetupStep = {
   title: 'Your effort zones',
-  message: 'Effort runs from 0 at rest to 100 at your maximum heart rate.',
+  message: 'Effort is 0 at rest and 100 at your maximum.',
   Content: ZonesStep,
 };

@@ -13,10 +13,11 @@ import {
 } from '../../test/challenges';
 import { createComment, createPost, uploadPhoto } from '../../test/feedFixtures';
 import { setUpTestServer } from '../../test/testServer';
+import { enqueueInsightGeneration } from '../insights/jobs';
 
 const server = setUpTestServer();
 
-const TABLES_WITHOUT_USER_DATA = ['attempt_counters', 'plans'];
+const TABLES_WITHOUT_USER_DATA = ['attempt_counters', 'plans', 'score_buckets'];
 
 async function createFriends() {
   const createdAt = '2026-12-20T12:00:00Z';
@@ -103,6 +104,16 @@ it('leaves neither the ID nor the email address in any table', async () => {
 
   expect(response.statusCode).toBe(204);
   expect(await listTablesContaining(...identifiers)).toEqual([]);
+});
+
+it('leaves no failed job when a report was scheduled during the deletion', async () => {
+  const user = await server.createTestUser();
+  await user.delete('/me');
+
+  await enqueueInsightGeneration(server.context.db, user.id);
+  await server.runDueJobs();
+
+  await expect.poll(() => listTablesContaining(user.id), { timeout: 10_000 }).toEqual([]);
 });
 
 it('leaves only the photos of other people in the media directory', async () => {

@@ -16,11 +16,11 @@ export interface ScheduledWorkout {
  * is too big.
  */
 const RUNNER_VOLUMES = [
-  0.8, 0.85, 0.9, 0.7, 0.9, 0.95, 1, 0.9, 1, 0.55, 0.95, 1, 1, 2.1, 0.95, 1.05, 1,
+  0.8, 0.85, 0.9, 0.7, 0.9, 0.95, 1, 0.9, 1, 0.55, 1.9, 0.95, 1.05, 1.1, 0.95, 1.05, 1,
 ];
 
 /** The last full week's long run is a record, and too big a step. */
-const LONG_RUN_MINUTES = [60, 64, 68, 55, 68, 72, 76, 68, 78, 45, 72, 78, 75, 84, 70, 105, 80];
+const LONG_RUN_MINUTES = [60, 64, 68, 55, 68, 72, 76, 68, 78, 45, 80, 72, 78, 84, 70, 105, 80];
 
 /** In this week HIIT replaces lifting on the day after the intervals, which earns a caution tip. */
 const HIIT_WEEK_INDEX = 14;
@@ -55,7 +55,7 @@ export function buildRunnerWeek(weekIndex: number, profile: WorkoutProfile): Sch
     segments: EffortSegment[],
   ): ScheduledWorkout {
     const seed = weekIndex * 7 + weekdayIndex;
-    const speedFactor = 0.87 + weekIndex * 0.015;
+    const speedFactor = 0.87 + weekIndex * 0.016 + 0.02 * getNoise(seed, 1);
     const content = buildRecordedContent({ type, segments, seed, speedFactor }, profile);
     return { weekdayIndex, localTime, content: { ...content, title } };
   }

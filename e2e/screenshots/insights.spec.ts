@@ -24,7 +24,7 @@ test('Insights tab', async ({ app, captureScreen }) => {
 
   await app.openAs(TEST_LOGINS.newcomer);
   await app.openTab('Insights');
-  await expect(app.getByText('Your first report is on its way')).toBeVisible();
+  await expect(app.getByText('Your first report arrives')).toBeVisible();
   await captureScreen('insights-empty');
 });
 
@@ -53,7 +53,7 @@ test('Weekly report', async ({ app, captureScreen }) => {
   await captureScreen('report-share');
   await app.pressButton('Close');
 
-  await app.pressButton(/^Week of 21 December/);
+  await app.pressButton(/^Week of 30 November/);
   await expect(app.getByText('Make next week easier')).toBeVisible();
   await captureScreen('report-load-spike');
 });

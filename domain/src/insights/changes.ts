@@ -11,7 +11,7 @@ export interface TotalComparison {
   label: string;
   value: string;
   unit?: string;
-  /** Such as "+5.1 km", or null without a change. */
+  /** Such as "+5.1 km", or null without a change or after an empty week. */
   change: string | null;
   isIncrease: boolean;
 }
@@ -41,9 +41,10 @@ export function compareTotals(
     formatDifference: (difference: number) => string = formatNumber,
   ): Pick<TotalComparison, 'change' | 'isIncrease'> {
     const difference = getRoundedValue(totals) - getRoundedValue(priorTotals);
+    const hasChange = difference !== 0 && priorTotals.workoutCount > 0;
     const sign = difference > 0 ? '+' : '−';
     return {
-      change: difference === 0 ? null : sign + formatDifference(Math.abs(difference)),
+      change: hasChange ? sign + formatDifference(Math.abs(difference)) : null,
       isIncrease: difference > 0,
     };
   }

@@ -14,9 +14,9 @@ export function FirstReportCard(): ReactNode {
   const reportDate = useNextReportDate();
   const reportTime = formatTimeOfDay(parseISO(reportDate).setHours(REPORT_HOUR));
   return (
-    <Card title="Your first report is on its way">
+    <Card title="Your first report arrives">
       <Text color="muted" className="-mt-2">
-        It arrives on {formatLocalDate(reportDate, 'EEEE d MMMM')} at {reportTime}.
+        {formatLocalDate(reportDate, 'EEEE d MMMM')} at {reportTime}
       </Text>
       <ListRow icon="stats-chart" title="What you did" subtitle="Totals, zones and highlights" />
       <ListRow
@@ -27,7 +27,7 @@ export function FirstReportCard(): ReactNode {
       />
       <ListRow
         icon="bulb"
-        iconColor="zone3Text"
+        iconColor="zone3"
         title="What to do next"
         subtitle="One tip and a target"
       />

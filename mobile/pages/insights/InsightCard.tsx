@@ -52,7 +52,7 @@ export function InsightCard({ insight }: { insight: Insight }): ReactNode {
         </View>
         <ZoneBar zoneSec={insight.zoneSec} />
         <View className="flex-row items-center gap-1.5">
-          <Icon name="bulb" size={16} color="zone3Text" />
+          <Icon name="bulb" size={16} color="zone3" />
           <Text variant="label" weight="medium" className="flex-1">
             {tipTitle}
           </Text>

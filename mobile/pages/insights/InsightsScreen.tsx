@@ -3,6 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PagedList } from '@/components/ui/PagedList';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -14,7 +15,7 @@ import { InsightCard } from './InsightCard';
 import { WeekProgressCard } from './WeekProgressCard';
 
 export function InsightsScreen(): ReactNode {
-  const { data: summary, refetch: refetchSummary } = useActivitySummary();
+  const summaryQuery = useActivitySummary();
   const { refetch: refetchList, ...list } = useInsightList();
   // A report can appear while the app is open, and without push permission nothing announces it.
   useFocusEffect(useCallback(() => void refetchList(), [refetchList]));
@@ -22,10 +23,11 @@ export function InsightsScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title="Insights" />}>
       <PagedList
-        list={{ ...list, refetch: () => Promise.all([refetchList(), refetchSummary()]) }}
+        list={{ ...list, refetch: () => Promise.all([refetchList(), summaryQuery.refetch()]) }}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
-            {summary && <WeekProgressCard title="This week so far" summary={summary} />}
+            {/* When both requests fail, the list's error speaks for the two. */}
+{(summaryQuery.data || list.data || !list.error) && (<QueryContent query={summaryQuery} skeletonHeights={[176]}>{(summary) => <WeekProgressCard title="This week so far" summary={summary} />}</QueryContent>)}
             <SectionHeader title="Weekly reports" />
           </View>
         }

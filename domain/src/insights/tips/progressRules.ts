@@ -55,9 +55,10 @@ export const PROGRESS_RULES = [
     code: 'guideline_shortfall',
     cooldownReportCount: 8,
     paramsSchema: z.object({ activeMinutes: z.int(), goalMinutes: z.int() }),
-    matchWeek({ workouts, priorWeekWorkouts, followUp }) {
+    matchWeek({ workouts, priorWeekWorkouts, followUp, load }) {
+      if (followUp || isAboveUsualRange(load.loadStatus)) return null;
       const shortfall = findActiveMinutesShortfall(workouts);
-      if (!shortfall || !findActiveMinutesShortfall(priorWeekWorkouts) || followUp) return null;
+      if (!shortfall || !findActiveMinutesShortfall(priorWeekWorkouts)) return null;
       return { activeMinutes: shortfall.value, goalMinutes: shortfall.goal };
     },
     renderTip({ activeMinutes, goalMinutes }) {

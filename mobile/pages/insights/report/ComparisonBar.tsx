@@ -33,7 +33,7 @@ export function ComparisonBar({
       </Text>
       <View aria-hidden className="h-4 flex-1 justify-center">
         <ProgressBar label={label} fraction={fraction} color={color} />
-        {reference && (
+        {reference && reference.fraction > 0 && (
           <View className="absolute -ml-px" style={{ left: `${100 * reference.fraction}%` }}>
             <ReferenceMarker />
           </View>

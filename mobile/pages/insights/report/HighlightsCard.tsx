@@ -10,9 +10,9 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { useUser } from '@/hooks/useUser';
 
 const HIGHLIGHT_ICONS: Record<Highlight['kind'], Pick<ListRowProps, 'icon' | 'iconColor'>> = {
-  record: { icon: 'trophy', iconColor: 'zone3Text' },
-  hardest: { icon: 'flame', iconColor: 'zone4Text' },
-  longest: { icon: 'time', iconColor: 'zone1Text' },
+  record: { icon: 'trophy', iconColor: 'zone3' },
+  hardest: { icon: 'flame', iconColor: 'zone4' },
+  longest: { icon: 'time', iconColor: 'zone1' },
 };
 
 export function HighlightsCard({ insight }: { insight: InsightDetail }): ReactNode {

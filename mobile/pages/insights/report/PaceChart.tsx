@@ -41,8 +41,8 @@ export function PaceChart({ runs }: Pick<PaceTrend, 'runs'>): ReactNode {
     x: scaleX(Date.parse(run.localDate)),
     y: scaleY(run.paceSecPerKm),
   }));
-  const paceRange = `${formatReportPace(slowestPace, units).value} to ${joinQuantity(formatReportPace(fastestPace, units))}`;
-  const caption = `${runs.length} runs, ${paceRange}`;
+  const paceRange = `${formatReportPace(fastestPace, units).value} – ${joinQuantity(formatReportPace(slowestPace, units))}`;
+  const caption = `${runs.length} runs at ${paceRange}`;
 
   return (
     <View accessible role="img" aria-label={caption} className="gap-1.5" onLayout={onLayout}>

@@ -18,7 +18,7 @@ export function TipCard({ insight }: { insight: InsightDetail }): ReactNode {
   return (
     <Card>
       <View className="flex-row gap-3">
-        <IconTile icon="bulb" color="zone3Text" />
+        <IconTile icon="bulb" color="zone3" />
         <View className="flex-1 gap-0.5">
           <Text role="heading" weight="semibold">
             {tipTitle}

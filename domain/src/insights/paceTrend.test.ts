@@ -1,0 +1,55 @@
+import { expect, it } from 'vitest';
+
+import { buildLastInsight, buildRunWeek, repeatWeek } from '../../test/insightBuilders';
+import { classifyPaceChange } from './paceTrend';
+
+it('compares the median pace of the last four weeks with that of the four before', () => {
+  const weeks = [400, 360, 360, 350, 300, 340, 340, 400].map((pace) => buildRunWeek(pace));
+
+  expect(buildLastInsight(weeks).paceTrend).toMatchObject({
+    effort: 60,
+    paceSecPerKm: expect.closeTo(340),
+    priorPaceSecPerKm: expect.closeTo(360),
+  });
+});
+
+it('needs three runs for a pace', () => {
+  expect(buildLastInsight(repeatWeek(2, buildRunWeek(360))).paceTrend).toMatchObject({
+    paceSecPerKm: null,
+    missingRunCount: 1,
+  });
+});
+
+it('keeps only the runs within 3 of the median effort', () => {
+  const weeks = [56, 57, 60, 63, 64].map((effort) => buildRunWeek(360, { effort }));
+
+  expect(buildLastInsight(weeks).paceTrend.runs).toHaveLength(3);
+});
+
+it.each([
+  ['a walk', { type: 'walk' }],
+  ['an indoor run', { indoor: true }],
+  ['an estimated run', { isMeasured: false }],
+  ['a run of 19 minutes', { minutes: 19 }],
+  ['a run without a distance', { distanceM: null }],
+  ['a run with 15 m of climb per km', { elevGainM: 75 }],
+  [
+    'a run that is 89% measured',
+    {
+      segments: [
+        { durationSec: 1780, effort: 60 },
+        { durationSec: 220, effort: null },
+      ],
+    },
+  ],
+])('ignores %s', (_, options) => {
+  expect(buildLastInsight([buildRunWeek(360, options)]).paceTrend).toBeNull();
+});
+
+it.each([
+  [380, 'faster'],
+  [381, 'steady'],
+  [420, 'slower'],
+])('classifies %i s per km after 400 as %s', (paceSecPerKm, expectedChange) => {
+  expect(classifyPaceChange(paceSecPerKm, 400)).toBe(expectedChange);
+});

@@ -1,3 +1,4 @@
+import { buildManualUpload, buildSensorUpload, TEST_USER_ID } from './builders';
 import { buildReports } from '../src/insights/report';
 import { renderFollowUp, renderStoredTip } from '../src/insights/tips/tips';
 import { addWeeks } from '../src/insights/weeks';
@@ -5,7 +6,6 @@ import { calculateWorkoutMetrics } from '../src/insights/workoutMetrics';
 import { addDays } from '../src/localDate';
 import { insightDetailSchema } from '../src/schemas/insight';
 import { deriveWorkout } from '../src/workout/deriveWorkout';
-import { buildManualUpload, buildSensorUpload, TEST_USER_ID } from './builders';
 
 /** The week before that of `TEST_START_TIME`. */
 const LAST_WEEK_START = '2026-12-28';

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
+import { calculateDisplayedDeltaPct, compareTotals, describePaceChange } from './changes';
 import { buildWorkout } from '../../test/builders';
 import { sumWorkouts } from '../workout/totals';
-import { calculateDisplayedDeltaPct, compareTotals, describePaceChange } from './changes';
 
 describe('calculateDisplayedDeltaPct', () => {
   it('compares the whole points that the screen shows', () => {
@@ -22,7 +22,12 @@ describe('compareTotals', () => {
   }
 
   it('subtracts the rounded distances in the user’s units', () => {
-    const distance = findComparison('Distance', { distanceM: 8150 }, { distanceM: 6500 }, 'imperial');
+    const distance = findComparison(
+      'Distance',
+      { distanceM: 8150 },
+      { distanceM: 6500 },
+      'imperial',
+    );
 
     expect(distance).toMatchObject({ value: '5.1', unit: 'mi', change: '+1.1 mi' });
   });

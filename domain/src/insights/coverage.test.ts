@@ -9,5 +9,7 @@ it('rounds the shares so that they add up to 100', () => {
 });
 
 it('leaves out the shares of 0%', () => {
-  expect(formatCoverage({ measuredSec: 0, estimatedSec: 100, noSignalSec: 0 })).toBe('100% estimated');
+  expect(formatCoverage({ measuredSec: 0, estimatedSec: 100, noSignalSec: 0 })).toBe(
+    '100% estimated',
+  );
 });

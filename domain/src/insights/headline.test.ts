@@ -21,5 +21,7 @@ it('does not celebrate the target in a load spike', () => {
 });
 
 it('does not call an empty week a lighter one', () => {
-  expect(describeWeek({ workouts: 0, loadStatus: 'below' })).toBe('A quiet week, with no workouts.');
+  expect(describeWeek({ workouts: 0, loadStatus: 'below' })).toBe(
+    'A quiet week, with no workouts.',
+  );
 });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { buildLastInsight } from '../../test/insightBuilders';
 import { listHighlights } from './highlights';
+import { buildLastInsight } from '../../test/insightBuilders';
 
 function listWeekHighlights(weeks, units = 'metric') {
   const { records, weekWorkouts } = buildLastInsight(weeks);

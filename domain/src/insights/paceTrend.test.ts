@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { buildLastInsight, buildRunWeek, repeatWeek } from '../../test/insightBuilders';
 import { classifyPaceChange } from './paceTrend';
+import { buildLastInsight, buildRunWeek, repeatWeek } from '../../test/insightBuilders';
 
 it('compares the median pace of the last four weeks with that of the four before', () => {
   const weeks = [400, 360, 360, 350, 300, 340, 340, 400].map((pace) => buildRunWeek(pace));

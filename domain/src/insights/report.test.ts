@@ -43,7 +43,9 @@ describe('guideline', () => {
   });
 
   it('counts each minute once toward 420 under age 18', () => {
-    const { guideline } = buildLastInsight([[{ effort: 60, profile: { ...TEST_PROFILE, age: 17 } }]]);
+    const { guideline } = buildLastInsight([
+      [{ effort: 60, profile: { ...TEST_PROFILE, age: 17 } }],
+    ]);
 
     expect(guideline).toEqual({ kind: 'youthActiveMinutes', value: 30, goal: 420 });
   });

@@ -19,7 +19,11 @@ it.each([
   ['falls after a miss', { target: 120 }, 90],
   ['does not rise after a miss', { effortPoints: 70, target: 80 }, 80],
   ['does not rise with a caution tip', { target: 80, hasCautionTip: true }, 80],
-  ['is capped at the points of a first week back', { effortPoints: 30, isCappedAtWeekPoints: true }, 30],
+  [
+    'is capped at the points of a first week back',
+    { effortPoints: 30, isCappedAtWeekPoints: true },
+    30,
+  ],
 ])('the next target %s', (_, overrides, expectedTarget) => {
   expect(calculateNextTarget({ ...WEEK, ...overrides })).toBe(expectedTarget);
 });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { buildEffortSamples, TEST_PROFILE } from '../../test/builders';
 import { calculateWorkoutMetrics } from './workoutMetrics';
+import { buildEffortSamples, TEST_PROFILE } from '../../test/builders';
 
 /** Each of `segments` is [durationSec, effort]. */
 function calculateMetrics(segments, { source = 'sensor', maxHr = 187 } = {}) {
@@ -34,7 +34,10 @@ it.each([
 ])(
   'counts a %s minute at effort %i as %i s moderate and %i s vigorous',
   (source, effort, moderateSec, vigorousSec) => {
-    expect(calculateMetrics([[60, effort]], { source })).toMatchObject({ moderateSec, vigorousSec });
+    expect(calculateMetrics([[60, effort]], { source })).toMatchObject({
+      moderateSec,
+      vigorousSec,
+    });
   },
 );
 
@@ -59,7 +62,9 @@ describe('peakEfforts', () => {
     const segmentArbitrary = fc.tuple(fc.integer({ min: 1, max: 70 }), fc.option(fc.nat(100)));
     fc.assert(
       fc.property(fc.array(segmentArbitrary, { maxLength: 6 }), (segments) => {
-        const efforts = segments.flatMap(([durationSec, effort]) => Array(durationSec).fill(effort));
+        const efforts = segments.flatMap(([durationSec, effort]) =>
+          Array(durationSec).fill(effort),
+        );
         const means = efforts
           .map((_, index) => efforts.slice(index, index + 60))
           .filter((window) => window.length === 60 && !window.includes(null))

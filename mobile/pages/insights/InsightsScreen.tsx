@@ -27,7 +27,11 @@ export function InsightsScreen(): ReactNode {
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             {/* When both requests fail, the list's error speaks for the two. */}
-{(summaryQuery.data || list.data || !list.error) && (<QueryContent query={summaryQuery} skeletonHeights={[176]}>{(summary) => <WeekProgressCard title="This week so far" summary={summary} />}</QueryContent>)}
+            {(summaryQuery.data || list.data || !list.error) && (
+              <QueryContent query={summaryQuery} skeletonHeights={[176]}>
+                {(summary) => <WeekProgressCard title="This week so far" summary={summary} />}
+              </QueryContent>
+            )}
             <SectionHeader title="Weekly reports" />
           </View>
         }

@@ -63,7 +63,9 @@ describe('low_load_ratio', () => {
   });
 
   it('applies again in the third report after it', () => {
-    expect(listTipWeekIndexes(buildWeeks(60, 60, 20, 60, 60, 20), 'low_load_ratio')).toEqual([2, 5]);
+    expect(listTipWeekIndexes(buildWeeks(60, 60, 20, 60, 60, 20), 'low_load_ratio')).toEqual([
+      2, 5,
+    ]);
   });
 });
 
@@ -73,7 +75,9 @@ describe('guideline_shortfall', () => {
   });
 
   it('does not suggest more of an effort that earns no active minutes', () => {
-    expect(buildLastInsight(repeatWeek(2, [{ effort: 20 }])).tipTitle).toBe('Try ten livelier minutes');
+    expect(buildLastInsight(repeatWeek(2, [{ effort: 20 }])).tipTitle).toBe(
+      'Try ten livelier minutes',
+    );
   });
 
   it.each([

@@ -14,7 +14,9 @@ describe('long_run_spike', () => {
     ['ignores a run from over 30 days before', [20, 5, 5, 5, 5, 10], [5]],
     ['has no cooldown', [5, 5, 5, 5, 7, 9], [4, 5]],
   ])('%s', (_, distancesKm, expectedIndexes) => {
-    expect(listTipWeekIndexes(buildWeeks(...distancesKm), 'long_run_spike')).toEqual(expectedIndexes);
+    expect(listTipWeekIndexes(buildWeeks(...distancesKm), 'long_run_spike')).toEqual(
+      expectedIndexes,
+    );
   });
 
   it.each([
@@ -27,7 +29,10 @@ describe('long_run_spike', () => {
   it('takes priority over load_spike', () => {
     const weeks = [...buildWeeks(5, 5, 5, 5), [{ minutes: 120, distanceM: 20_000 }]];
 
-    expect(buildLastInsight(weeks)).toMatchObject({ tipCode: 'long_run_spike', loadStatus: 'spike' });
+    expect(buildLastInsight(weeks)).toMatchObject({
+      tipCode: 'long_run_spike',
+      loadStatus: 'spike',
+    });
   });
 
   it('is cleared by a week without another jump', () => {

@@ -35,7 +35,11 @@ it('never repeats its text in identical consecutive weeks', () => {
 
 describe('the next step', () => {
   it.each([
-    ['is to repeat a week that reaches the target', [100, 100], 'like this one will meet your next target of 45'],
+    [
+      'is to repeat a week that reaches the target',
+      [100, 100],
+      'like this one will meet your next target of 45',
+    ],
     ['is in minutes when the target is higher', [100, 60], '36 points takes about 15 more minutes'],
     ['is not in minutes when the target is far off', [100, 10], 'build back toward 25 points'],
     ['mentions a target that fell', [100, 86], 'Your target eases to 42 points'],

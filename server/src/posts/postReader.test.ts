@@ -1,14 +1,15 @@
 import { MINUTE_MS } from '@exerta/domain/clock';
-import { beforeEach, expect, it } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createAudience, createPost, insertFollow } from '../../test/feedFixtures';
 import { setUpTestServer } from '../../test/testServer';
 
 const server = setUpTestServer();
 
-let owner, follower;
+let owner, follower, stranger;
 beforeEach(async () => {
-  ({ owner, follower } = await createAudience(server));
+  ({ owner, follower, stranger } = await createAudience(server));
 });
 
 async function listAllTexts(user, limit, cursor = '') {
@@ -17,15 +18,38 @@ async function listAllTexts(user, limit, cursor = '') {
   return [...items.map((post) => post.text), ...laterTexts];
 }
 
-it('merges more authors than a page holds, newest first', async () => {
-  const authors = await Promise.all([0, 1, 2, 3].map(() => server.createTestUser()));
-  for (const author of authors) await insertFollow(server, follower, author);
-  for (const [index, authorIndex] of [0, 1, 2, 3, 1, 0, 0, 0].entries()) {
-    server.clock.advanceTime(MINUTE_MS);
-    await createPost(authors[authorIndex], { text: String(index) });
-  }
+describe.each([0, 700])('following four authors and %i people without posts', (inactiveCount) => {
+  const expectedTexts = ['7', '6', '5', '4', '3', '2', '1', '0'];
 
-  expect(await listAllTexts(follower, 2)).toEqual(['7', '6', '5', '4', '3', '2', '1', '0']);
+  beforeEach(async () => {
+    await server.context.db.execute(sql`
+      with followee as (
+        insert into users (email, created_at)
+        select n || '@example.com', now() from generate_series(1, ${inactiveCount}::int) as n
+        returning id
+      )
+      insert into follows (follower_id, followee_id, created_at)
+      select ${follower.id}, id, now() from followee`);
+    const authors = await Promise.all([0, 1, 2, 3].map(() => server.createTestUser()));
+    for (const author of authors) await insertFollow(server, follower, author);
+    for (const [index, authorIndex] of [0, 1, 2, 3, 1, 0, 0, 0].entries()) {
+      server.clock.advanceTime(MINUTE_MS);
+      await createPost(authors[authorIndex], { text: String(index) });
+    }
+  });
+
+  it('merges their posts, newest first', async () => {
+    expect(await listAllTexts(follower, 2)).toEqual(expectedTexts);
+  });
+
+  it('finds their posts behind 4,000 newer posts of a stranger', async () => {
+    await server.context.db.execute(sql`
+      insert into posts (id, user_id, kind, text, photo_file_names, created_at)
+      select gen_random_uuid(), ${stranger.id}, 'status', 'Hidden', '{}', '2028-01-01'
+      from generate_series(1, 4000)`);
+
+    expect(await listAllTexts(follower, 2)).toEqual(expectedTexts);
+  });
 });
 
 it('pages through posts of the same instant without repeating or skipping one', async () => {

@@ -1,6 +1,15 @@
 import type { Page } from '@exerta/domain/schemas/common';
 import type { Post, PostListQuery } from '@exerta/domain/schemas/post';
-import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import { convertSharedWorkoutRow, sharedWorkoutColumns } from './sharedWorkouts';
 import { comments, likes, posts } from './tables';
@@ -14,6 +23,8 @@ import { workouts } from '../workouts/tables';
 
 const VIEWER_ID = sql.placeholder('viewerId');
 const ROW_LIMIT = sql.placeholder('rowLimit');
+const SCANNED_POST_COUNT = sql`4000`;
+const MIN_FOLLOW_COUNT_FOR_SCAN = sql`700`;
 
 /** Sorts after every post, so the first page uses the same statement as the others. */
 const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
@@ -27,13 +38,13 @@ type PostQuery = (values: { viewerId: string } & Record<string, unknown>) => Pro
 
 /** Prepares its statements once, because building and planning them costs more than running them. */
 export function createPostReader(context: ServerContext): PostReader {
-  const authorPostKeys = selectNewestKeys(sql`${sql.placeholder('authorId')}`, sql`${ROW_LIMIT}`);
+  const authorPosts = selectNewestPosts(sql`user_id = ${sql.placeholder('authorId')}`, ROW_LIMIT);
   const queryPost = preparePostQuery(context, 'get_post', sql`${sql.placeholder('postId')}`);
   const queryFeed = preparePostQuery(context, 'list_feed', selectFeedIds());
   const queryAuthorPosts = preparePostQuery(
     context,
     'list_author_posts',
-    sql`select id from (${authorPostKeys}) as post`,
+    sql`select id from (${authorPosts}) as post`,
   );
 
   return {
@@ -54,20 +65,40 @@ export function createPostReader(context: ServerContext): PostReader {
   };
 }
 
-/** Selects the sort keys of an author's newest posts after the cursor, from the index alone. */
-function selectNewestKeys(authorId: SQL, count: SQL): SQL {
+/** Selects the newest `count` posts after the cursor that match `condition`, from an index alone. */
+function selectNewestPosts(condition: SQL, count: SQLWrapper): SQL {
   return sql`
-    select created_at, id from posts
-    where user_id = ${authorId}
+    select created_at, id, user_id from posts
+    where ${condition}
       and (created_at, id) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})
     order by created_at desc, id desc limit ${count}`;
+}
+
+/**
+ * For someone who follows many people, scanning the newest posts of all users costs less than
+ * looking up each person. The lookup runs only when the scan does not fill the page.
+ */
+function selectFeedIds(): SQL {
+  const followsManyPeople = sql`
+    (select count(*) from follows where follower_id = ${VIEWER_ID}) >= ${MIN_FOLLOW_COUNT_FOR_SCAN}`;
+  return sql`
+    with scanned_post as (
+      select id from (${selectNewestPosts(followsManyPeople, SCANNED_POST_COUNT)}) as post
+      where ${canViewContent(VIEWER_ID, sql`post.user_id`)}
+      order by created_at desc, id desc limit ${ROW_LIMIT}
+    )
+    select id from scanned_post
+    union all
+    select id from (${selectFeedIdsByAuthor()}) as post
+    where (select count(*) from scanned_post) < ${ROW_LIMIT}`;
 }
 
 /**
  * A page of n posts has at most n authors. One index lookup per followed person finds the n with
  * the newest posts, and only those are read further.
  */
-function selectFeedIds(): SQL {
+function selectFeedIdsByAuthor(): SQL {
+  const isByAuthor = sql`user_id = author.id`;
   return sql`
     select post.id
     from (
@@ -76,10 +107,10 @@ function selectFeedIds(): SQL {
         select followee_id as id from follows where follower_id = ${VIEWER_ID}
         union all select ${VIEWER_ID}
       ) as author
-      cross join lateral (${selectNewestKeys(sql`author.id`, sql`1`)}) as newest_post
-      order by newest_post.created_at desc, newest_post.id desc limit ${ROW_LIMIT}
-    ) as page_author
-    cross join lateral (${selectNewestKeys(sql`page_author.id`, sql`${ROW_LIMIT}`)}) as post
+      cross join lateral (${selectNewestPosts(isByAuthor, sql`1`)}) as post
+      order by post.created_at desc, post.id desc limit ${ROW_LIMIT}
+    ) as author
+    cross join lateral (${selectNewestPosts(isByAuthor, ROW_LIMIT)}) as post
     order by post.created_at desc, post.id desc limit ${ROW_LIMIT}`;
 }
 

@@ -24,7 +24,11 @@ export const posts = pgTable(
     likeCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId, table.createdAt, table.id), index().on(table.workoutId)],
+  (table) => [
+    index().on(table.userId, table.createdAt, table.id),
+    index().on(table.createdAt, table.id, table.userId),
+    index().on(table.workoutId),
+  ],
 );
 
 export const likes = pgTable(

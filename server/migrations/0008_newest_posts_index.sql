@@ -1,0 +1,1 @@
+CREATE INDEX "posts_created_at_id_user_id_index" ON "posts" USING btree ("created_at","id","user_id");

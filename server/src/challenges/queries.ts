@@ -1,4 +1,4 @@
-import { formatInstant } from '@exerta/domain/clock';
+import { DAY_MS, formatInstant } from '@exerta/domain/clock';
 import type { Challenge, ChallengeListQuery } from '@exerta/domain/schemas/challenge';
 import type { Page } from '@exerta/domain/schemas/common';
 import {
@@ -9,11 +9,13 @@ import {
   isNotNull,
   isNull,
   lte,
+  notInArray,
   or,
   sql,
+  type Column,
   type SQL,
-  type SQLWrapper,
 } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 
 import { getUtcMidnight } from './publicChallenges';
 import { convertChallengeRow, type ChallengeViewRow } from './rows';
@@ -34,7 +36,7 @@ type ListChallenges = (
   now: number,
 ) => Promise<Page<Challenge>>;
 
-interface ChallengeQuery {
+interface ListStatement {
   execute(placeholderValues: Record<string, unknown>): Promise<ChallengeViewRow[]>;
 }
 
@@ -44,15 +46,23 @@ const TODAY = sql.placeholder('todayAtUtcMidnight');
 const ROW_LIMIT = sql.placeholder('rowLimit');
 const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
-const sortTime = sql`coalesce(${challengeEntries.endsAt}, ${challenges.endsAt})`;
-const isPublic = isNotNull(challenges.recurrenceKey);
+/** An entry from another time zone can end up to 26 hours before the viewer's own window does. */
+const TIME_ZONE_MARGIN_MS = 2 * DAY_MS;
 
-const joinableIds = sql`
-  select id from ${challenges}
-  where ${and(isPublic, lte(challenges.startsAt, TODAY), gt(challenges.endsAt, TODAY))}
-  union all
-  select id from ${challenges}
-  where ${and(isVisibleOwner(VIEWER_ID, challenges.creatorId), gt(challenges.endsAt, NOW))}`;
+const viewColumns = { challenge: challenges, entry: challengeEntries, creator: publicUserColumns };
+const isPublic = isNotNull(challenges.recurrenceKey);
+const isViewerEntry = and(
+  eq(challengeEntries.challengeId, challenges.id),
+  eq(challengeEntries.userId, VIEWER_ID),
+);
+const isVisibleCreator = and(
+  eq(users.id, challenges.creatorId),
+  canViewPerson(VIEWER_ID, users.id),
+);
+const isOpenToViewer = or(
+  and(isPublic, lte(challenges.startsAt, TODAY), gt(challenges.endsAt, TODAY)),
+  and(isVisibleOwner(VIEWER_ID, challenges.creatorId), gt(challenges.endsAt, NOW)),
+);
 
 /** A participant keeps seeing a challenge after its creator has stopped being visible to them. */
 export async function getChallenge(
@@ -65,35 +75,37 @@ export async function getChallenge(
     isNotNull(challengeEntries.userId),
     canViewContent(VIEWER_ID, challenges.creatorId),
   );
-  const [row] = await prepareChallengeQuery(
-    db,
-    'get_challenge',
-    and(eq(challenges.id, sql.placeholder('challengeId')), isVisible),
-  ).execute({ viewerId: viewer.id, challengeId, rowLimit: 1 });
+  const [row] = await db
+    .select(viewColumns)
+    .from(challenges)
+    .leftJoin(challengeEntries, isViewerEntry)
+    .leftJoin(users, isVisibleCreator)
+    .where(and(eq(challenges.id, challengeId), isVisible))
+    .prepare('get_challenge')
+    .execute({ viewerId: viewer.id });
   if (!row) throw createNotFoundError('challenge');
   return convertChallengeRow(row, viewer.timeZone);
 }
 
 /** Lists the challenges that the viewer has joined or can join, the last to end first. */
 export function prepareChallengeList(db: Database): ListChallenges {
-  const isCurrent = gt(challengeEntries.endsAt, NOW);
-  const isCompleted = isNotNull(challengeEntries.completedAt);
-  const isExpired = and(lte(challengeEntries.endsAt, NOW), isNull(challengeEntries.completedAt));
-  const queries = {
-    all: prepareListQuery(db, 'all', [selectJoinedIds(), joinableIds]),
-    current: prepareListQuery(db, 'current', [selectJoinedIds(isCurrent), joinableIds]),
-    completed: prepareListQuery(db, 'completed', [selectJoinedIds(isCompleted)]),
-    expired: prepareListQuery(db, 'expired', [selectJoinedIds(isExpired)]),
+  const { endsAt, completedAt } = challengeEntries;
+  const statements = {
+    all: prepareList(db, 'all', undefined, isOpenToViewer),
+    current: prepareList(db, 'current', gt(endsAt, NOW), isOpenToViewer),
+    completed: prepareList(db, 'completed', isNotNull(completedAt), sql`false`),
+    expired: prepareList(db, 'expired', and(lte(endsAt, NOW), isNull(completedAt)), sql`false`),
   };
 
   return async (viewer, { status, cursor, limit }, now) => {
     const [cursorTime, cursorId] = cursor
       ? decodeCursor(cursor, timeCursorSchema)
       : FIRST_PAGE_CURSOR;
-    const rows = await queries[status ?? 'all'].execute({
+    const rows = await statements[status ?? 'all'].execute({
       viewerId: viewer.id,
       now: formatInstant(now),
       todayAtUtcMidnight: getUtcMidnight(getLocalDate(now, viewer.timeZone)),
+      minEntryEndsAt: formatInstant(now - TIME_ZONE_MARGIN_MS),
       cursorTime,
       cursorId,
       rowLimit: limit + 1,
@@ -106,46 +118,52 @@ export function prepareChallengeList(db: Database): ListChallenges {
   };
 }
 
-// Each of `idQueries` reads one index, which a single condition joined with `or` would not.
-function prepareListQuery(db: Database, listName: string, idQueries: SQL[]): ChallengeQuery {
-  const isListed = sql`${challenges.id} = any(array(${sql.join(idQueries, sql` union all `)}))`;
-  return prepareChallengeQuery(
-    db,
-    `list_${listName}_challenges`,
-    and(isListed, isAfterCursor(sortTime, challenges.id)),
-  );
-}
-
-function prepareChallengeQuery(
+// Each half of the union reads a bounded index range. One outer join would read every entry that
+// the viewer has ever had.
+function prepareList(
   db: Database,
-  statementName: string,
-  condition: SQL | undefined,
-): ChallengeQuery {
-  return db
-    .select({ challenge: challenges, entry: challengeEntries, creator: publicUserColumns })
-    .from(challenges)
-    .leftJoin(
-      challengeEntries,
-      and(eq(challengeEntries.challengeId, challenges.id), eq(challengeEntries.userId, VIEWER_ID)),
-    )
-    .leftJoin(users, and(eq(users.id, challenges.creatorId), canViewPerson(VIEWER_ID, users.id)))
-    .where(condition)
-    .orderBy(desc(sortTime), desc(challenges.id))
-    .limit(ROW_LIMIT)
-    .prepare(statementName);
-}
-
-/** Selects one page of the viewer's entries, so that the cost does not grow with their history. */
-function selectJoinedIds(condition?: SQL): SQL {
+  listName: string,
+  joinedCondition: SQL | undefined,
+  availableCondition: SQL | undefined,
+): ListStatement {
   const { challengeId, userId, endsAt } = challengeEntries;
-  return sql`(
-    select ${challengeId} from ${challengeEntries}
-    where ${and(eq(userId, VIEWER_ID), condition, isAfterCursor(endsAt, challengeId))}
-    order by ${endsAt} desc, ${challengeId} desc
-    limit ${ROW_LIMIT}
-  )`;
+  const joinedQuery = db
+    .select({ ...viewColumns, ...selectSortKey(endsAt) })
+    .from(challenges)
+    .leftJoin(challengeEntries, isViewerEntry)
+    .leftJoin(users, isVisibleCreator)
+    .where(and(isNotNull(userId), joinedCondition, isAfterCursor(endsAt, challengeId)))
+    .orderBy(desc(endsAt), desc(challengeId))
+    .limit(ROW_LIMIT);
+  const recentlyJoinedIds = db
+    .select({ challengeId })
+    .from(challengeEntries)
+    .where(and(eq(userId, VIEWER_ID), gt(endsAt, sql.placeholder('minEntryEndsAt'))));
+  const availableQuery = db
+    .select({ ...viewColumns, ...selectSortKey(challenges.endsAt) })
+    .from(challenges)
+    .leftJoin(challengeEntries, sql`false`)
+    .leftJoin(users, isVisibleCreator)
+    .where(
+      and(
+        availableCondition,
+        notInArray(challenges.id, recentlyJoinedIds),
+        isAfterCursor(challenges.endsAt, challenges.id),
+      ),
+    );
+  return unionAll(joinedQuery, availableQuery)
+    .orderBy(sql`sort_time desc, sort_id desc`)
+    .limit(ROW_LIMIT)
+    .prepare(`list_${listName}_challenges`);
 }
 
-function isAfterCursor(time: SQLWrapper, id: SQLWrapper): SQL {
-  return sql`(${time}, ${id}) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`;
+function selectSortKey(timeColumn: Column): Record<'sortTime' | 'sortId', SQL.Aliased> {
+  return {
+    sortTime: sql`${timeColumn}`.as('sort_time'),
+    sortId: sql`${challenges.id}`.as('sort_id'),
+  };
+}
+
+function isAfterCursor(timeColumn: Column, idColumn: Column): SQL {
+  return sql`(${timeColumn}, ${idColumn}) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`;
 }

@@ -55,8 +55,8 @@ export const challengeEntries = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.challengeId, table.userId] }),
-    index().on(table.userId, table.endsAt),
-    index().on(table.userId, table.completedDate),
+    index().on(table.userId, table.endsAt, table.challengeId),
+    index().on(table.userId, table.completedDate).where(isNotNull(table.completedDate)),
   ],
 );
 export type ChallengeEntryRow = typeof challengeEntries.$inferSelect;

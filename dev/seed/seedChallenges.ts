@@ -21,8 +21,8 @@ export async function seedChallenges(
   { coach, cyclist, hiker, lifter, stranger }: Members,
 ): Promise<void> {
   const participantsByTitle: Record<string, SeedUser[]> = {
-    'Get moving': [beginner, hiker, lifter],
-    'Hard twenty': [runner, cyclist],
+    'Get moving': [runner, beginner, hiker, lifter],
+    'Steady 150': [coach, cyclist],
     'Hard hour': [runner, coach, cyclist, lifter, stranger],
     'Active month': [beginner, hiker],
     'To the max': [runner, coach],

@@ -32,6 +32,12 @@ it.each([
   expect(formatBadgeProgress(code, { ...ZERO_METRICS, ...metrics }, 'metric')).toBe(expectedText);
 });
 
+it('labels streak progress as the best streak', () => {
+  expect(formatBadgeProgress('streak_7', { ...ZERO_METRICS, bestStreak: 5 }, 'metric')).toBe(
+    'Best: 5 of 7 days',
+  );
+});
+
 it('states a rule in imperial units', () => {
   expect(formatBadgeRule('marathon_distance', 'imperial')).toBe('Cover 26.2 mi in total');
 });

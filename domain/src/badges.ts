@@ -77,12 +77,13 @@ export function formatBadgeRule(code: BadgeCode, units: Units): string {
   return formatRule(formatAmount(convertValue(target)));
 }
 
-/** Formats as "3 of 7 days". Rounds down, so that a locked badge never reads as reached. */
+/** Formats as "3 of 10 workouts". Rounds down, so that a locked badge never reads as reached. */
 export function formatBadgeProgress(code: BadgeCode, metrics: BadgeMetrics, units: Units): string {
   const { metric, target } = BADGES[code];
   const { convertValue, formatAmount } = getMetricDisplay(metric, units);
   const amount = Math.floor(convertValue(metrics[metric]));
-  return `${formatNumber(amount)} of ${formatAmount(convertValue(target))}`;
+  const text = `${formatNumber(amount)} of ${formatAmount(convertValue(target))}`;
+  return metric === 'bestStreak' ? `Best: ${text}` : text;
 }
 
 function getMetricDisplay(metric: keyof BadgeMetrics, units: Units): MetricDisplay {

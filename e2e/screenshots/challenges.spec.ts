@@ -33,7 +33,7 @@ test('Challenge', async ({ app, captureScreen }) => {
   await captureScreen('challenge-friends');
 
   await app.pressButton('Back');
-  await app.pressButton(/^Hard twenty/);
+  await app.pressButton(/^Get moving/);
   await captureScreen('challenge-completed');
 
   await app.pressButton('Back');

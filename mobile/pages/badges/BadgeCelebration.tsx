@@ -40,8 +40,8 @@ export function BadgeCelebration(): ReactNode {
 
 function CelebrationCard({ badges }: { badges: Badge[] }): ReactNode {
   const heading = badges.length === 1 ? 'New badge' : `${badges.length} new badges`;
-  const names = badges.map((badge) => badge.name).join(', ');
-  const announcement = `${heading}: ${names}`;
+  const names = badges.map((badge) => badge.name);
+  const announcement = `${heading}: ${names.join(', ')}`;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);
@@ -72,8 +72,8 @@ function CelebrationCard({ badges }: { badges: Badge[] }): ReactNode {
             <Text variant="section" color="white">
               {heading}
             </Text>
-            <Text weight="medium" color="white" numberOfLines={3}>
-              {names}
+            <Text weight="medium" color="white">
+              {names.join('\n')}
             </Text>
           </View>
         </View>

@@ -68,7 +68,7 @@ function BadgeGrid({ title, badges }: { title: string; badges: Badge[] }): React
       <SectionHeader title={title} />
       <View className="-m-1.5 flex-row flex-wrap">
         {badges.map((badge) => (
-          <View key={badge.code} className={`p-1.5 ${isSingleColumn ? 'w-full' : 'w-1/2'}`}>
+          <View key={badge.code} className={`grow p-1.5 ${isSingleColumn ? 'w-full' : 'w-1/2'}`}>
             <BadgeTile badge={badge} />
           </View>
         ))}

@@ -1,8 +1,4 @@
-import {
-  calculateProgressFraction,
-  formatGoal,
-  formatTimeLeft,
-} from '@exerta/domain/challenges/display';
+import { calculateProgressFraction, formatGoal } from '@exerta/domain/challenges/display';
 import type { Challenge } from '@exerta/domain/schemas/challenge';
 import { getZone } from '@exerta/domain/zones';
 import { useNavigation } from '@react-navigation/native';
@@ -17,19 +13,20 @@ import { Text } from '@/components/ui/Text';
 import { getZoneColor, getZoneTextColor } from '@/constants/theme';
 import { useCurrentMinute } from '@/hooks/useClock';
 
+import { formatStatus } from './challengeDates';
 import { JoinButton } from './JoinButton';
 
 /** Shows the progress of a joined challenge, and Join on any other. */
 export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNode {
   const navigation = useNavigation();
-  const timeLeft = formatTimeLeft(challenge, useCurrentMinute());
+  const statusText = formatStatus(challenge, useCurrentMinute());
   const { id, title, creator, entry } = challenge;
   const zone = getZone(challenge.minEffort);
   const isCompleted = Boolean(entry?.completedAt);
   return (
     <View className="flex-row items-center gap-2 rounded-card bg-card pr-[18px]">
       <Pressable
-        aria-label={`${title}, ${formatGoal(challenge)}, ${isCompleted ? 'Completed' : timeLeft}`}
+        aria-label={`${title}, ${formatGoal(challenge)}, ${statusText}`}
         onPress={() => navigation.navigate('Challenge', { challengeId: id })}
         className="flex-1 gap-2.5 py-4 pl-[18px]">
         <View className="flex-row items-center gap-3">
@@ -43,7 +40,7 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNod
             </Text>
             {!entry && (
               <Text variant="label" color="muted">
-                {timeLeft}
+                {statusText}
               </Text>
             )}
             {!entry && creator && (
@@ -63,10 +60,10 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNod
               />
             </View>
             {isCompleted ? (
-              <Tag label="Completed" icon="checkmark" color="success" size="small" />
+              <Tag label={statusText} icon="checkmark" color="success" size="small" />
             ) : (
               <Text variant="label" color="muted">
-                {timeLeft}
+                {statusText}
               </Text>
             )}
           </View>

@@ -1,5 +1,7 @@
+import { formatTimeLeft } from '@exerta/domain/challenges/display';
+import { hasEnded } from '@exerta/domain/challenges/schedule';
 import { addDays, getWeekStart, type LocalDate } from '@exerta/domain/localDate';
-import type { ChallengeWindow } from '@exerta/domain/schemas/challenge';
+import type { Challenge, ChallengeWindow } from '@exerta/domain/schemas/challenge';
 import { parseISO } from 'date-fns/parseISO';
 
 import { formatRelativeDate, getDeviceDate } from '@/helper/dates';
@@ -25,9 +27,21 @@ export function buildWindow(
 }
 
 /** Formats the first and last day as "Mon 11 Jan – Sun 17 Jan". */
-export function formatWindow({ startsAt, endsAt }: ChallengeWindow, today: LocalDate): string {
-  const lastIncludedTime = Date.parse(endsAt) - 1;
-  return [startsAt, lastIncludedTime]
-    .map((time) => formatRelativeDate(getDeviceDate(time), today))
+export function formatWindow(window: ChallengeWindow, today: LocalDate): string {
+  return [getDeviceDate(window.startsAt), getLastDate(window)]
+    .map((date) => formatRelativeDate(date, today))
     .join(' – ');
+}
+
+/** Formats as "Completed 14 Jan", "Ended 17 Jan" or the time left. */
+export function formatStatus(challenge: Challenge, now: number): string {
+  const completedAt = challenge.entry?.completedAt;
+  if (completedAt) return `Completed ${formatLocalDate(getDeviceDate(completedAt), 'd MMM')}`;
+  if (hasEnded(challenge, now)) return `Ended ${formatLocalDate(getLastDate(challenge), 'd MMM')}`;
+  return formatTimeLeft(challenge, now);
+}
+
+// `endsAt` is exclusive.
+function getLastDate({ endsAt }: ChallengeWindow): LocalDate {
+  return getDeviceDate(Date.parse(endsAt) - 1);
 }

@@ -7,6 +7,8 @@ import { sendNudge, SENT_NUDGES_KEY } from '@/api/nudges';
 import { getDeviceDate } from '@/helper/dates';
 
 import type { Account } from '../account';
+import type { Mutation } from './mutations';
+import type { OutboxItem } from './Outbox';
 
 export interface NudgeMutation extends NudgeCreate {
   resource: 'nudge';
@@ -14,11 +16,40 @@ export interface NudgeMutation extends NudgeCreate {
   localDate: LocalDate;
 }
 
-export function enqueueNudge({ outbox, services }: Account, receiver: PublicUser): Promise<void> {
+export type NudgeStatus = 'available' | 'pending' | 'failed' | 'sent';
+
+/** A sender has at most one nudge per key. */
+type NudgeKey = Pick<Nudge, 'toId' | 'localDate'>;
+
+export function getNudgeStatus(
+  key: NudgeKey,
+  sentNudges: Nudge[],
+  outboxItems: OutboxItem<Mutation>[],
+): NudgeStatus {
+  function hasKey({ toId, localDate }: NudgeKey): boolean {
+    return toId === key.toId && localDate === key.localDate;
+  }
+
+  if (sentNudges.some(hasKey)) return 'sent';
+  const item = outboxItems.find(
+    ({ mutation }) => mutation.resource === 'nudge' && hasKey(mutation),
+  );
+  if (!item) return 'available';
+  return item.failureMessage === null ? 'pending' : 'failed';
+}
+
+/** Does nothing when `receiver` has already been nudged today. */
+export async function enqueueNudge(
+  { outbox, queryClient, services }: Account,
+  receiver: PublicUser,
+): Promise<void> {
+  const key = { toId: receiver.id, localDate: getDeviceDate(services.clock.now()) };
+  const sentNudges = queryClient.getQueryData<Nudge[]>(SENT_NUDGES_KEY) ?? [];
+  if (getNudgeStatus(key, sentNudges, outbox.items) !== 'available') return;
+
   const id = randomUUID();
-  const localDate = getDeviceDate(services.clock.now());
-  return outbox.enqueueMutation({
-    mutation: { resource: 'nudge', id, toId: receiver.id, localDate },
+  await outbox.enqueueMutation({
+    mutation: { resource: 'nudge', id, ...key },
     description: `Nudge to ${receiver.displayName}`,
     entityId: id,
     isCreate: true,

@@ -31,8 +31,9 @@ export function LeaderboardSection(): ReactNode {
   const { list, firstPage } = useLeaderboard(scope);
   const topEntries = firstPage?.items.slice(0, TOP_ROW_COUNT) ?? [];
   const leaderPoints = topEntries[0]?.effortPoints ?? 0;
-  const isUserPinned =
-    topEntries.length > 0 && topEntries.every((entry) => entry.user.id !== user.id);
+  const hasEntries = topEntries.length > 0;
+  const hasNoFriends = scope === 'friends' && firstPage?.followingCount === 0;
+  const isUserPinned = hasEntries && topEntries.every((entry) => entry.user.id !== user.id);
 
   return (
     <>
@@ -51,16 +52,7 @@ export function LeaderboardSection(): ReactNode {
         getKey={(entry) => entry.user.id}
         renderRow={(entry) => <LeaderboardRow entry={entry} leaderPoints={leaderPoints} />}
         emptyState={<EmptyRanking />}
-        footer={
-          <>
-            {topEntries.length > 0 && (
-              <Text variant="label" color="muted" className="text-center">
-                Estimated workouts count half.
-              </Text>
-            )}
-            {scope === 'friends' && firstPage?.followingCount === 0 && <FollowInvitation />}
-          </>
-        }
+        footer={hasNoFriends ? <FollowInvitation /> : hasEntries && <ScoringNote />}
       />
     </>
   );
@@ -71,6 +63,14 @@ function ResetCountdown(): ReactNode {
   return (
     <Text variant="label" color="muted" isTabular>
       Resets in {formatDuration(differenceInSeconds(endOfDay(now), now))}
+    </Text>
+  );
+}
+
+function ScoringNote(): ReactNode {
+  return (
+    <Text variant="label" color="muted" className="text-center">
+      Estimated workouts count half.
     </Text>
   );
 }
@@ -93,7 +93,7 @@ function FollowInvitation(): ReactNode {
     <EmptyState
       icon="people-outline"
       title="Better with friends"
-      message="Effort is personal, so a walker can beat a runner. Follow people to compare your day."
+      message="Follow people to compare your day. A walker can beat a runner."
       action={{
         label: 'Find people',
         onPress: () => openTab({ screen: 'Community', params: { section: 'people' } }),

@@ -88,7 +88,9 @@ function PersonMenu({ profile }: { profile: PersonProfile }): ReactNode {
         title={profile.displayName}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        actions={[{ icon: 'ban', title: 'Block', isDestructive: true, onPress: handleBlock }]}
+        actions={[
+          { icon: 'ban', title: 'Block this person', isDestructive: true, onPress: handleBlock },
+        ]}
       />
     </>
   );

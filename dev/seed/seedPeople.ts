@@ -12,6 +12,7 @@ import { buildSegment, repeatSegments } from './trainingWeeks';
 import { buildRecordedContent, getSeedTime, saveSeedWorkout } from './workouts';
 
 const WORKOUT_DAY_OFFSETS = [0, -1, -3, -5];
+const MEMBER_PROFILE = { age: 35, sex: 'unspecified', weightKg: 72, restingHr: 58 } as const;
 
 /** A seeded user with their workouts, newest first. */
 export type Member = SeedUser & { workouts: Workout[] };
@@ -24,7 +25,10 @@ interface MemberOptions extends Omit<Recording, 'seed'> {
   title: string;
 }
 
-/** Creates a community in which everyone but `stranger` and the newcomer follows one another. */
+/**
+ * Creates a community in which everyone but `stranger` and the newcomer follows one another.
+ * `stranger` follows the runner, who has not followed back.
+ */
 export async function seedPeople(
   context: ServerContext,
   { runner, beginner }: LoginUsers,
@@ -73,14 +77,23 @@ export async function seedPeople(
     }),
   };
 
-  const friends = [runner, beginner, members.coach, members.cyclist, members.hiker, members.lifter];
+  const restingFriend = await createSeedUser(
+    context,
+    { ...MEMBER_PROFILE, email: 'leo@example.com', displayName: 'Leopold Fontaine-Whitaker' },
+    timeZone,
+  );
+
+  const { stranger, ...activeFriends } = members;
+  const friends = [runner, beginner, restingFriend, ...Object.values(activeFriends)];
   const createdAt = formatInstant(context.clock.now());
-  const pairs = friends.flatMap((follower) =>
-    friends.map((followee) => ({ followerId: follower.id, followeeId: followee.id, createdAt })),
+  const mutualFollows = friends.flatMap((follower) =>
+    friends
+      .filter((followee) => followee !== follower)
+      .map((followee) => ({ followerId: follower.id, followeeId: followee.id, createdAt })),
   );
   await context.db
     .insert(follows)
-    .values(pairs.filter((pair) => pair.followerId !== pair.followeeId));
+    .values([...mutualFollows, { followerId: stranger.id, followeeId: runner.id, createdAt }]);
   return members;
 }
 
@@ -89,11 +102,7 @@ async function seedMember(
   timeZone: string,
   { title, type, segments, ...identity }: MemberOptions,
 ): Promise<Member> {
-  const user = await createSeedUser(
-    context,
-    { ...identity, age: 35, sex: 'unspecified', weightKg: 72, restingHr: 58 },
-    timeZone,
-  );
+  const user = await createSeedUser(context, { ...MEMBER_PROFILE, ...identity }, timeZone);
   const today = getLocalDate(context.clock.now(), timeZone);
   const workouts: Workout[] = [];
   for (const dayOffset of WORKOUT_DAY_OFFSETS) {

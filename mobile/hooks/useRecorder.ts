@@ -19,8 +19,6 @@ import { useAccount } from './useAccount';
 import { useRuntime } from './useRuntime';
 import { useUser } from './useUser';
 
-export type { WorkoutOptions };
-
 export function useRecorder(): WorkoutRecorder {
   return useRuntime().recorderManager.getRecorder(useAccount().userId);
 }

@@ -21,7 +21,7 @@ export function FinishPrompts({ flow }: { flow: FinishFlow }): ReactNode {
       title="Not a minute yet"
       message={WORKOUT_TOO_SHORT_MESSAGE}
       onRequestClose={flow.cancelFinish}>
-      <Button label="Keep going" onPress={flow.cancelFinish} />
+      <Button label="Keep going" onPress={flow.resumeWorkout} />
       <Button variant="destructive" label="Discard" onPress={flow.discardWorkout} />
     </Dialog>
   );

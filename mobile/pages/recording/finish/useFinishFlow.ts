@@ -14,6 +14,7 @@ export interface FinishFlow {
   requestFinish: () => void;
   saveWorkout: (estimatedEffort: number | null) => void;
   discardWorkout: () => void;
+  resumeWorkout: () => void;
   /** Resumes the workout, unless it was paused before Finish. */
   cancelFinish: () => void;
 }
@@ -60,10 +61,23 @@ export function useFinishFlow(
     recorder.discardWorkout().then(onDiscarded, toast.showError);
   }
 
-  function cancelFinish(): void {
-    if (!wasPausedRef.current) recorder.applyAction('resume');
+  function resumeWorkout(): void {
     setPendingFigures(null);
+    recorder.applyAction('resume');
   }
 
-  return { pendingFigures, isSaving, requestFinish, saveWorkout, discardWorkout, cancelFinish };
+  function cancelFinish(): void {
+    if (wasPausedRef.current) setPendingFigures(null);
+    else resumeWorkout();
+  }
+
+  return {
+    pendingFigures,
+    isSaving,
+    requestFinish,
+    saveWorkout,
+    discardWorkout,
+    resumeWorkout,
+    cancelFinish,
+  };
 }

@@ -10,6 +10,11 @@ import { fakeApi } from '@/test/fakeApi';
 import { FAKE_MONITOR_DEVICE } from '@/test/FakeHeartRateMonitor';
 import { advanceTimers, renderScreen, restartApp } from '@/test/renderApp';
 
+// Every screen consists of texts, so their renders show which parts of the app re-render.
+jest.mock('@/components/ui/Text', () => ({
+  Text: jest.fn(jest.requireActual('@/components/ui/Text').Text),
+}));
+
 async function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
   await advanceTimers();
@@ -47,16 +52,32 @@ async function listTextsRenderedInOneSecond(services) {
   return textSpy.mock.calls.map(([{ children }]) => children);
 }
 
-jest.mock('@/components/ui/Text', () => ({
-  Text: jest.fn(jest.requireActual('@/components/ui/Text').Text),
-}));
-
 it('shows speed in the user’s units on a ride', async () => {
   const services = await startWorkout({ type: 'cycle', user: { units: 'imperial' } });
 
   await recordSeconds(services, 20);
 
   expect(screen.getByLabelText('Speed: 11.2 mph')).toBeOnTheScreen();
+});
+
+it('resumes a paused workout that is too short on Keep going', async () => {
+  await recordSeconds(await startWorkout(), 40);
+  await pressButton('Pause');
+
+  await pressButton('Finish');
+  await pressButton('Keep going');
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+it('speaks no further prompts after audio is turned off', async () => {
+  const services = await startWorkout();
+  await recordSeconds(services, 300);
+
+  await pressButton('Turn audio off');
+  await recordSeconds(services, 300);
+
+  expect(services.recording.speech.spokenTexts).toEqual([expect.stringMatching(/^5 minutes\./)]);
 });
 
 it('asks for an estimate when no heart rate was recorded', async () => {

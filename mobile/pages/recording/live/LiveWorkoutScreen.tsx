@@ -34,8 +34,9 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>): R
   }
 
   if (!workout) return null;
-  // A small screen has no room for both the notice and the target above the figures.
-  const isTargetLast = isCompact && workout.figures.monitorStatus === 'lost';
+  // On a small screen the "Sensor lost" notice displaces the target, unless its step needs a tap.
+  const { monitorStatus, step } = workout.figures;
+  const isTargetLast = isCompact && monitorStatus === 'lost' && step?.durationSec !== null;
   return (
     <Screen
       hasSyncBanner={false}

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_HEIGHT = 760;
+const MIN_REGULAR_HEIGHT = 800;
 
 /** Returns whether the live screen must tighten its spacing to fit without scrolling. */
 export function useIsCompact(): boolean {

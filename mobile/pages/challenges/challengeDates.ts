@@ -4,7 +4,7 @@ import { addDays, getWeekStart, type LocalDate } from '@exerta/domain/localDate'
 import type { Challenge, ChallengeWindow } from '@exerta/domain/schemas/challenge';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatRelativeDate, getDeviceDate } from '@/helper/dates';
+import { formatLocalDate, formatRelativeDate, getDeviceDate } from '@/helper/dates';
 
 export const START_DAYS = ['today', 'tomorrow', 'nextMonday'] as const;
 type StartDay = (typeof START_DAYS)[number];

@@ -8,7 +8,7 @@ const configSchema = z.object({
   MEDIA_DIRECTORY: z.string('expected a directory path').min(1),
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: z.stringbool().default(false),
+  TRUST_PROXY: z.stringbool('expected true or false').default(false),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(300),
   PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
   ADMIN_TOKEN: z.string().min(32, 'expected at least 32 characters').optional(),

@@ -1,16 +1,21 @@
-import { pino } from 'pino';
+import { once } from 'node:events';
+
+import { SECOND_MS } from '@exerta/domain/clock';
 
 import { createApp } from './app';
 import { parseConfig } from './config';
 import type { ServerContext } from './context';
 import { connectDatabase } from './db/connection';
 import { startWorker } from './jobs/worker';
+import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import { createMediaStore } from './media/mediaStore';
 import { migrateDatabase } from './migrate';
 import { createGatewayPushSender } from './push/gatewayPushSender';
 
-const logger = pino();
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+
+const logger = createLogger();
 
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
@@ -25,20 +30,30 @@ async function main(): Promise<void> {
   };
 
   await migrateDatabase(context.db, logger);
-  const worker = await startWorker(context);
+  const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   const app = await createApp(context);
   await app.listen({ host: config.HOST, port: config.PORT });
+  const worker = await startWorker(context);
 
-  async function stopServer(): Promise<void> {
-    await Promise.all([app.close(), worker.stop()]);
-    await context.db.$client.end();
-  }
-
-  process.once('SIGINT', () => void stopServer());
-  process.once('SIGTERM', () => void stopServer());
+  await stopSignal;
+  logger.info('Server stopping');
+  setTimeout(() => {
+    exitWithError(new Error(`Requests or jobs were still running after ${SHUTDOWN_TIMEOUT_MS} ms`));
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  // `close` waits for every connection, also one that turns idle after its response.
+  app.server.keepAliveTimeout = 1;
+  await Promise.all([app.close(), worker.stop()]);
+  await context.db.$client.end();
 }
 
-main().catch((error: Error) => {
-  logger.fatal(error.message);
+function exitWithError(error: unknown): never {
+  logger.fatal({ err: error });
   process.exit(1);
-});
+}
+
+// Node's default handler prints every field of the error, unredacted.
+process.on('uncaughtException', exitWithError);
+// graphile-worker does not await the query that records a job's result, which fails in an outage.
+process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
+
+main().catch(exitWithError);

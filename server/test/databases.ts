@@ -30,9 +30,28 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runMaintenanceQuery(databaseUrl, `drop database if exists ${name} with (force)`);
 }
 
+/** Ends every connection to the database and refuses new ones, as a stopped PostgreSQL does. */
+export async function disableDatabase(databaseUrl: string): Promise<void> {
+  await setAllowConnections(databaseUrl, false);
+  // Blocked connections end first, so that none continues when a lock's holder ends.
+  const statement = `select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = $1 and backend_type = 'client backend'
+    order by cardinality(pg_blocking_pids(pid)) desc`;
+  await runMaintenanceQuery(databaseUrl, statement, [getDatabaseName(databaseUrl)]);
+}
+
+export function enableDatabase(databaseUrl: string): Promise<void> {
+  return setAllowConnections(databaseUrl, true);
+}
+
 export async function hasDatabase(databaseUrl: string): Promise<boolean> {
   const statement = 'select from pg_database where datname = $1';
   return (await runMaintenanceQuery(databaseUrl, statement, [getDatabaseName(databaseUrl)])) === 1;
+}
+
+async function setAllowConnections(databaseUrl: string, isAllowed: boolean): Promise<void> {
+  const name = escapeIdentifier(getDatabaseName(databaseUrl));
+  await runMaintenanceQuery(databaseUrl, `alter database ${name} allow_connections ${isAllowed}`);
 }
 
 /** Runs `statement` in the `postgres` database of the same server, and returns the row count. */

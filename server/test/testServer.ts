@@ -23,7 +23,7 @@ import { createMediaStore } from '../src/media/mediaStore';
 
 const ADMIN_TOKEN = 'admin-token-for-tests-0123456789abcdef';
 
-class TestServer {
+export class TestServer {
   readonly clock = new FakeClock();
   readonly mailer = new InMemoryMailer();
   readonly pushSender = new InMemoryPushSender();
@@ -112,15 +112,20 @@ export function setUpTestServer(environment = {}) {
   return server;
 }
 
+export async function listTableNames(pool) {
+  const { rows } = await pool.query("select tablename from pg_tables where schemaname = 'public'");
+  return rows.map((row) => row.tablename);
+}
+
 // One statement, so that foreign keys are checked after every table is empty. It is faster than
 // truncate, which creates new files.
 async function deleteAllRows(pool) {
-  const { rows } = await pool.query("select tablename from pg_tables where schemaname = 'public'");
-  const deletions = rows.map(
-    ({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`,
+  const deletions = (await listTableNames(pool)).map(
+    (name) => `deleted_${name} as (delete from ${name})`,
   );
   await pool.query(`with ${deletions.join(', ')} select`);
-  await pool.query(
-    'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
-  );
+  // A killed server process leaves locked jobs, which `complete_jobs` skips.
+  await pool.query(`
+    select graphile_worker.force_unlock_workers(array(select locked_by from graphile_worker.jobs));
+    select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
 }

@@ -1,18 +1,21 @@
 import { parseCronItems, run, runOnce, type Runner, type RunnerOptions } from 'graphile-worker';
 
 import { enqueueJob, type Job } from './queue';
+import { unlockAbandonedJobsJob } from './unlockJob';
 import { createWorkerLogger } from './workerLogger';
 import { deleteExpiredAuthRecordsJob } from '../auth/cleanupJob';
 import { CHALLENGE_JOBS } from '../challenges/jobs';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/connection';
 import { INSIGHT_JOBS } from '../insights/jobs';
+import { redactText } from '../logger';
 import { MEDIA_JOBS } from '../media/jobs';
 import { sendPushJob } from '../push/sendPushJob';
 
 const JOBS: Job[] = [
   deleteExpiredAuthRecordsJob,
   sendPushJob,
+  unlockAbandonedJobsJob,
   ...INSIGHT_JOBS,
   ...MEDIA_JOBS,
   ...CHALLENGE_JOBS,
@@ -49,10 +52,16 @@ function buildRunnerOptions(context: ServerContext): RunnerOptions {
     logger: createWorkerLogger(context.logger),
     noHandleSignals: true,
     taskList: Object.fromEntries(
-      JOBS.map((job) => [
-        job.name,
-        (payload: unknown) => job.run(context, job.payloadSchema.parse(payload)),
-      ]),
+      JOBS.map((job) => [job.name, (payload: unknown) => runJob(context, job, payload)]),
     ),
   };
+}
+
+async function runJob(context: ServerContext, job: Job, payload: unknown): Promise<void> {
+  try {
+    await job.run(context, job.payloadSchema.parse(payload));
+  } catch (cause) {
+    // graphile-worker stores the message in the job's `last_error`.
+    throw new Error(redactText(cause), { cause });
+  }
 }

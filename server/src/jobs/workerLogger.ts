@@ -5,5 +5,9 @@ import { Logger } from 'graphile-worker';
 const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
 export function createWorkerLogger(logger: FastifyBaseLogger): Logger {
-  return new Logger(() => (level, message) => logger[LOG_METHODS[level]](message));
+  return new Logger(() => (level, message, metadata) => {
+    // The remaining lines repeat the error's stack.
+    const [firstLine] = message.split('\n');
+    logger[LOG_METHODS[level]]({ err: metadata?.error }, firstLine);
+  });
 }

@@ -2,15 +2,11 @@ import { KILOBYTE } from '@exerta/domain/byteSize';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import { fastify } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { registerAccountRoutes } from './account/routes';
+import { registerAccountDeletionPage } from './accountDeletionPage';
 import { registerAccessControl } from './auth/accessControl';
 import { registerAuthRoutes } from './auth/routes';
 import { registerBadgeRoutes } from './badges/routes';
@@ -18,6 +14,8 @@ import { registerChallengeRoutes } from './challenges/routes';
 import type { ServerContext } from './context';
 import { handleError } from './http/errorHandler';
 import { ApiError, createNotFoundError } from './http/errors';
+import { registerJsonParser } from './http/jsonParser';
+import { registerOpenApi } from './http/openApi';
 import type { App } from './http/routes';
 import { registerSystemRoutes } from './http/systemRoutes';
 import { compileValidator } from './http/validation';
@@ -39,8 +37,11 @@ export async function createApp(context: ServerContext): Promise<App> {
     trustProxy: (_address, hopIndex) => config.TRUST_PROXY && hopIndex === 0,
     bodyLimit: 64 * KILOBYTE,
     frameworkErrors: handleError,
+    // Serves a request that arrives on an open connection during shutdown.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
+  registerJsonParser(app);
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
@@ -51,14 +52,7 @@ export async function createApp(context: ServerContext): Promise<App> {
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   // Only workouts are large enough to gain from compression; their routes turn it on.
   await app.register(compress, { global: false });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Exerta API', version: '1' },
-      components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
-      security: [{ bearerToken: [] }],
-    },
-    transform: jsonSchemaTransform,
-  });
+  await registerOpenApi(app);
   registerAccessControl(app, context);
   await app.register(rateLimit, {
     max: config.RATE_LIMIT_PER_MINUTE,
@@ -70,6 +64,7 @@ export async function createApp(context: ServerContext): Promise<App> {
   registerSystemRoutes(app, context);
   registerAuthRoutes(app, context);
   registerAccountRoutes(app, context);
+  await registerAccountDeletionPage(app);
   registerWorkoutRoutes(app, context);
   registerInsightRoutes(app, context);
   registerPlanRoutes(app, context);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@exerta/domain/clock';
 import { expect, it } from 'vitest';
 
 import { setUpTestServer } from '../../test/testServer';
@@ -64,6 +65,14 @@ it('refuses the right password after 10 wrong ones', async () => {
   for (let attempt = 0; attempt < 10; attempt += 1) await signInWithPassword('wrong password');
 
   expect((await signInWithPassword('first password')).statusCode).toBe(429);
+});
+
+it('accepts passwords again 15 minutes after 10 wrong ones', async () => {
+  await signInWithCode('first password');
+  for (let attempt = 0; attempt < 10; attempt += 1) await signInWithPassword('wrong password');
+  server.clock.advanceTime(15 * MINUTE_MS);
+
+  expect((await signInWithPassword('first password')).statusCode).toBe(200);
 });
 
 it('revokes the token on sign-out', async () => {

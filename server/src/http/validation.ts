@@ -13,6 +13,7 @@ const { localeError: describeIssue } = z.locales.en();
 export const compileValidator: FastifySchemaCompiler<z.ZodType> =
   ({ schema }) =>
   (input: unknown) => {
+    truncateInvalidArrays(schema, input);
     const technicalMessages = new Set<unknown>();
     const result = schema.safeParse(input, {
       // zod calls this only for an issue whose schema has no message of its own.
@@ -30,3 +31,18 @@ export const compileValidator: FastifySchemaCompiler<z.ZodType> =
     const userMessage = details.find(({ message }) => !technicalMessages.has(message))?.message;
     return { error: new ApiError(400, 'invalid_input', userMessage ?? FALLBACK_MESSAGE, details) };
   };
+
+/**
+ * Ends each array field of `input` at its first invalid item. zod describes every invalid item,
+ * which for a workout's samples can exhaust the server's memory.
+ */
+function truncateInvalidArrays(schema: z.ZodType, input: unknown): void {
+  if (!(schema instanceof z.ZodObject) || typeof input !== 'object' || input === null) return;
+  for (const [name, fieldSchema] of Object.entries(schema.shape)) {
+    const arraySchema = fieldSchema instanceof z.ZodOptional ? fieldSchema.unwrap() : fieldSchema;
+    const items: unknown = Reflect.get(input, name);
+    if (!(arraySchema instanceof z.ZodArray) || !Array.isArray(items)) continue;
+    const invalidIndex = items.findIndex((item) => !z.validate(arraySchema.element, item));
+    if (invalidIndex !== -1) items.length = invalidIndex + 1;
+  }
+}

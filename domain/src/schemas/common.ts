@@ -10,7 +10,8 @@ function isSupportedYear(isoText: string): boolean {
   return isoText >= '1900' && isoText < '3000';
 }
 
-export const instantSchema = z.iso.datetime({ offset: true }).refine(isSupportedYear);
+// 35 characters hold nanoseconds and an offset. PostgreSQL rejects a very long fraction.
+export const instantSchema = z.iso.datetime({ offset: true }).max(35).refine(isSupportedYear);
 export const localDateSchema = z.iso.date().refine(isSupportedYear);
 
 /** An IANA name. The server, which alone converts time zones, checks that it exists. */

@@ -34,6 +34,9 @@ export function measuresDistance(setup: RecordingSetup): boolean {
 }
 
 /** Formats as "Outdoor run". */
-export function formatRecordingTitle({ type, indoor }: WorkoutOptions): string {
+export function formatRecordingTitle({
+  type,
+  indoor,
+}: Pick<WorkoutOptions, 'type' | 'indoor'>): string {
   return `${indoor ? 'Indoor' : 'Outdoor'} ${ACTIVITIES[type].noun}`;
 }

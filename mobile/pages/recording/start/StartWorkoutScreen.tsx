@@ -5,11 +5,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 
 import { ActivityTypePicker } from '@/components/ActivityTypePicker';
+import { IndoorPicker } from '@/components/IndoorPicker';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { usePlans } from '@/hooks/usePlans';
 import { useIsRecording } from '@/hooks/useRecorder';
 import type { ScreenProps } from '@/navigation/stack';
@@ -20,11 +20,6 @@ import { PlanStartCard } from './PlanStartCard';
 import { SensorsCard } from './SensorsCard';
 import { TargetZoneCard } from './TargetZoneCard';
 import { useActivityChoice, useStartWithPermissions } from './useWorkoutSetup';
-
-const INDOOR_OPTIONS = [
-  { value: false, label: 'Outdoor' },
-  { value: true, label: 'Indoor' },
-];
 
 interface PlanChoice {
   planId: string;
@@ -85,12 +80,7 @@ export function StartWorkoutScreen({ navigation, route }: ScreenProps<'StartWork
         {isOpenedFromPlan && targetSection}
         <MonitorSection />
         <ActivityTypePicker value={type} onChange={setType} />
-        <SegmentedControl
-          label="Where"
-          options={INDOOR_OPTIONS}
-          value={indoor}
-          onChange={setIndoor}
-        />
+        <IndoorPicker value={indoor} onChange={setIndoor} />
         <SensorsCard indoor={indoor} isOnFoot={ACTIVITIES[type].isOnFoot} />
         {!isOpenedFromPlan && targetSection}
       </ScrollContent>

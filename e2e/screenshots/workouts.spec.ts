@@ -5,8 +5,10 @@ import { buildRecordedContent } from '@exerta/dev/seed/workouts';
 import { expect, test } from './fixtures';
 import { setEffort } from '../support/manualLog';
 
-function scrollToText(app, text) {
-  return app.getByText(text).evaluate((element) => element.scrollIntoView());
+/** Scrolls at the smaller phone's size, which is captured first and can scroll further. */
+async function scrollToText(app, text) {
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await app.getByText(text).evaluate((element) => element.scrollIntoView());
 }
 
 function tapChart(app) {
@@ -27,7 +29,7 @@ test('History and review', async ({ app, captureScreen }) => {
   await app.openTab('History');
   await captureScreen('history');
 
-  await app.chooseOption('Cycle');
+  await app.chooseOption('HIIT');
   await captureScreen('history-empty');
 
   await app.chooseOption('All');
@@ -106,7 +108,7 @@ test('Manual log', async ({ app, captureScreen }) => {
 
   await app.fillField('Distance', '5000');
   await app.pressButton('Save workout');
-  await scrollToText(app, 'Start');
+  await scrollToText(app, /too far/);
   await captureScreen('manual-log-error');
 
   await app.setSimulationSwitch('Offline', true);
@@ -122,7 +124,10 @@ test('Manual log', async ({ app, captureScreen }) => {
 test('Another user’s workout', async ({ app, captureScreen }) => {
   await app.openAs(TEST_LOGINS.runner);
   await app.openTab('Community');
-  await app.getByRole('img', /Route map/).first().click();
+  await app
+    .getByRole('img', /Route map/)
+    .first()
+    .click();
   await tapChart(app);
   await captureScreen('review-shared');
 });

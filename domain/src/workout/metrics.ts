@@ -53,7 +53,7 @@ export function formatReading(
   value: number | null,
   { type, units }: MetricFormat,
 ): string {
-  if (value === null) return 'No signal';
+  if (value === null) return 'No data';
   switch (metric) {
     case 'effort':
       return `Effort ${value}`;

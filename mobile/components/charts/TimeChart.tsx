@@ -15,6 +15,7 @@ import {
 } from './chartLayout';
 import { ChartPlot } from './ChartPlot';
 import { CursorReadout, type CursorReading } from './CursorReadout';
+import { MetricChips } from './MetricChips';
 import { PointMarker } from './PointMarker';
 import { useLayoutWidth } from './useLayoutWidth';
 
@@ -25,6 +26,7 @@ const CURSOR_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface TimeChartProps {
   data: ChartData;
   metric: Metric;
+  onMetricChange: (metric: Metric) => void;
   /** Null until the user has touched the chart. */
   cursorT: number | null;
   getReadings: (t: number) => CursorReading[];
@@ -35,6 +37,7 @@ interface TimeChartProps {
 export function TimeChart({
   data,
   metric,
+  onMetricChange,
   cursorT,
   getReadings,
   onCursorChange,
@@ -60,6 +63,7 @@ export function TimeChart({
 
   return (
     <View className="gap-1">
+      <MetricChips data={data} value={metric} onChange={onMetricChange} />
       <CursorReadout cursorT={cursorT} readings={readings} />
       <GestureDetector gesture={gesture}>
         <View

@@ -1,17 +1,13 @@
 import { buildManualUpload, buildWorkout } from '@exerta/domain/test/builders';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/stack';
 import { fakeApi } from '@/test/fakeApi';
 import { failAllRequests, listUploads, stubWorkoutApi } from '@/test/fakeWorkoutApi';
+import { pressButton, pressControl } from '@/test/interactions';
 import { advanceTimers, renderApp, restartApp } from '@/test/renderApp';
 
 const RETRY_DELAY_MS = 20_000;
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers();
-}
 
 async function openHistory() {
   act(() => navigationRef.navigate('Tabs', { screen: 'History' }));
@@ -63,8 +59,8 @@ describe('a workout saved offline', () => {
     stubWorkoutApi();
     await renderApp();
     failAllRequests();
-    await pressControl('button', 'Log one you’ve already done');
-    await pressControl('button', 'Save workout');
+    await pressButton('Log one you’ve already done');
+    await pressButton('Save workout');
   });
 
   async function expectCountedOnce() {
@@ -79,7 +75,7 @@ describe('a workout saved offline', () => {
   });
 
   it('appears in Home and History at once', async () => {
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     await expectCountedOnce();
   });
@@ -95,7 +91,7 @@ describe('a workout saved offline', () => {
   });
 
   it('counts once after it has synced', async () => {
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     stubWorkoutApi();
     await advanceTimers(RETRY_DELAY_MS);
@@ -105,7 +101,7 @@ describe('a workout saved offline', () => {
   });
 
   it('stays when only its upload succeeds', async () => {
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     fakeApi.resetHandlers();
     fakeApi.onPost('/workouts').reply(201, buildWorkout(listUploads()[0]));

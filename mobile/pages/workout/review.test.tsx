@@ -7,6 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as coloredLines from '@/components/charts/coloredLines';
 import { fakeApi } from '@/test/fakeApi';
 import { stubWorkoutApi } from '@/test/fakeWorkoutApi';
+import { fillField, pressButton } from '@/test/interactions';
 import { advanceTimers, renderScreen } from '@/test/renderApp';
 
 /** With this width the plot spans x = 36 to 336. */
@@ -44,11 +45,6 @@ async function renderWorkouts(screenName, uploads, options?) {
 
 function scrubChart(x) {
   act(() => fireGestureHandler(getByGestureTestId('chart-scrub'), [{ x }, { x }]));
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
 }
 
 describe('Workout review', () => {
@@ -128,8 +124,8 @@ describe('Workout review', () => {
     fakeApi.onPatch().networkError();
     await pressButton(/Add notes/);
 
-    fireEvent.changeText(screen.getByLabelText('Title'), ' Hill repeats ');
-    fireEvent.changeText(screen.getByLabelText('Notes'), 'Heavy legs');
+    await fillField('Title', ' Hill repeats ');
+    await fillField('Notes', 'Heavy legs');
     await pressButton('Save changes');
 
     expect(screen.getByRole('heading', { name: 'Hill repeats' })).toBeOnTheScreen();

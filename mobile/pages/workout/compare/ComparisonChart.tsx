@@ -1,10 +1,8 @@
 import { buildMetricSeries, formatReading, type Metric } from '@exerta/domain/workout/metrics';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { ChartData } from '@/components/charts/chartLayout';
 import type { CursorReading } from '@/components/charts/CursorReadout';
-import { MetricChips } from '@/components/charts/MetricChips';
 import { TimeChart } from '@/components/charts/TimeChart';
 import { Card } from '@/components/ui/Card';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -54,16 +52,14 @@ function ChartCard({ data }: { data: ChartData }): ReactNode {
 
   return (
     <Card>
-      <View className="gap-1">
-        <MetricChips data={data} value={metric} onChange={setMetric} />
-        <TimeChart
-          data={data}
-          metric={metric}
-          cursorT={cursorT}
-          getReadings={getReadings}
-          onCursorChange={setCursorT}
-        />
-      </View>
+      <TimeChart
+        data={data}
+        metric={metric}
+        onMetricChange={setMetric}
+        cursorT={cursorT}
+        getReadings={getReadings}
+        onCursorChange={setCursorT}
+      />
     </Card>
   );
 }

@@ -2,17 +2,8 @@ import { buildManualUpload } from '@exerta/domain/test/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { failAllRequests, listUploads, stubWorkoutApi } from '@/test/fakeWorkoutApi';
-import { advanceTimers, renderScreen } from '@/test/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTimers();
-}
+import { fillField, pressButton, pressControl } from '@/test/interactions';
+import { renderScreen } from '@/test/renderApp';
 
 async function pickStart(instant) {
   await pressButton(/Start time/);
@@ -44,7 +35,7 @@ it('uploads what was entered, ending now', async () => {
 it('drops the distance when the type has none', async () => {
   await fillField('Distance', '5');
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Strength' }));
+  await pressControl('radio', 'Strength');
   await pressButton('Save workout');
 
   expect(listUploads()).toMatchObject([{ type: 'strength', distanceM: null }]);

@@ -12,7 +12,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { CursorReading } from '@/components/charts/CursorReadout';
-import { MetricChips } from '@/components/charts/MetricChips';
 import { MAX_ROUTE_POINT_COUNT } from '@/components/charts/routeLayout';
 import { RouteMap } from '@/components/charts/RouteMap';
 import { TimeChart } from '@/components/charts/TimeChart';
@@ -61,10 +60,10 @@ export function TimelineCard({ timeline, format }: TimelineCardProps): ReactNode
             scaleUnits={format.units}
           />
         )}
-        <MetricChips data={data} value={metric} onChange={setMetric} />
         <TimeChart
           data={data}
           metric={metric}
+          onMetricChange={setMetric}
           cursorT={cursorT}
           getReadings={getReadings}
           onCursorChange={setCursorT}

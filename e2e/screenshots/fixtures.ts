@@ -23,6 +23,8 @@ export const test = flowTest.extend<{ captureScreen: (name: string) => Promise<v
       for (const { viewport, insets } of PHONES) {
         await page.setViewportSize(viewport);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+        // The app can miss a scheme change that arrives while it renders the new size.
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
         for (const colorScheme of ['dark', 'light'] as const) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(LAYOUT_DELAY_MS);

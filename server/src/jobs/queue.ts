@@ -12,6 +12,8 @@ export interface Job<Payload = unknown> {
   payloadSchema: z.ZodType<Payload>;
   /** A cron expression in UTC. A scheduled job also runs once when the server starts. */
   schedule?: string;
+  /** A job with a higher number waits for those with a lower one. The default is 0. */
+  priority?: number;
   run(context: ServerContext, payload: Payload): Promise<void>;
 }
 
@@ -27,7 +29,7 @@ export async function enqueueJob<Payload>(
 ): Promise<void> {
   const jobKey = [payload.userId, job.name, deduplicationKey].join(':');
   await db.execute(
-    sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}, job_key => ${jobKey})`,
+    sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}, job_key => ${jobKey}, priority => ${job.priority ?? 0})`,
   );
 }
 

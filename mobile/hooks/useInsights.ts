@@ -13,7 +13,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { isNetworkError } from '@/api/errors';
+import { getStatusCode, isNetworkError } from '@/api/errors';
 import { fetchInsight, fetchInsights, INSIGHT_KEYS, markInsightRead } from '@/api/insights';
 import { CURSOR_PAGING } from '@/api/paging';
 import { getDeviceDate } from '@/helper/dates';
@@ -41,12 +41,14 @@ export function useInsightList(): ListState<Insight> {
 
 export function useInsight(weekStart: LocalDate): QueryState<InsightDetail> {
   const { api } = useAccount();
-  const query = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: INSIGHT_KEYS.getDetail(weekStart),
     queryFn: () => fetchInsight(api, weekStart),
   });
-  useRefetchWhileStale(query.data?.isStale ?? false, query.refetch);
-  return query;
+  // A week before sign-up loses its report when its last workout is deleted.
+  const insight = getStatusCode(error) === 404 ? undefined : data;
+  useRefetchWhileStale(insight?.isStale ?? false, refetch);
+  return { data: insight, error, refetch };
 }
 
 /** Marks `insight` as read on this phone at once, and on the server as soon as it answers. */

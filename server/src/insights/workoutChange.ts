@@ -1,7 +1,7 @@
 import { calculateWorkoutMetrics } from '@exerta/domain/insights/workoutMetrics';
 import { getWeekStart } from '@exerta/domain/localDate';
 
-import { enqueueInsightGeneration } from './jobs';
+import { enqueueRegeneration } from './jobs';
 import { markReportsStale } from './reportStorage';
 import { getDueWeekStart } from './schedule';
 import { workoutMetrics } from './tables';
@@ -23,5 +23,5 @@ export async function updateInsightsForWorkout(
   const weekStart = getWeekStart(workout.localDate);
   if (weekStart > getDueWeekStart(now, EARLIEST_TIME_ZONE)) return;
   await markReportsStale(transaction, workout.userId, weekStart);
-  await enqueueInsightGeneration(transaction, workout.userId);
+  await enqueueRegeneration(transaction, workout.userId);
 }

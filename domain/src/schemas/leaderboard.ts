@@ -6,8 +6,7 @@ import { publicUserSchema } from './publicUser';
 export const leaderboardQuerySchema = pageQuerySchema.extend({
   scope: z.enum(['friends', 'global']).default('friends'),
 });
-export type LeaderboardQuery = z.infer<typeof leaderboardQuerySchema>;
-export type LeaderboardScope = LeaderboardQuery['scope'];
+export type LeaderboardScope = z.infer<typeof leaderboardQuerySchema>['scope'];
 
 const standingSchema = z.object({
   rank: z.int().nullable().describe('Null without points. Ties share a rank.'),

@@ -25,8 +25,7 @@ export type PeopleSearchQuery = z.infer<typeof peopleSearchQuerySchema>;
 export const followListQuerySchema = pageQuerySchema.extend({
   direction: z.enum(['following', 'followers']).default('following'),
 });
-export type FollowListQuery = z.infer<typeof followListQuerySchema>;
-export type FollowDirection = FollowListQuery['direction'];
+export type FollowDirection = z.infer<typeof followListQuerySchema>['direction'];
 
 export const followSchema = z.object({ followeeId: idSchema });
 export const blockSchema = z.object({ blockedId: idSchema });

@@ -21,7 +21,10 @@ type GetLeaderboard = (
 ) => Promise<Leaderboard>;
 
 const VIEWER_ID = sql.placeholder('viewerId');
-const LOCAL_DATE = sql.placeholder('localDate');
+
+// Table statistics rarely include today, so PostgreSQL would plan for one row and then read the
+// whole day. The subquery hides the date from the planner, which assumes an average day instead.
+const LOCAL_DATE = sql`(select ${sql.placeholder('localDate')}::date)`;
 
 /** The `user_id` and `score` of each participant. Friends take part even without points. */
 const SCORES = {

@@ -21,6 +21,13 @@ async function openWorkout(app, name) {
   await expect(app.getByRole('slider', /chart/)).toBeVisible();
 }
 
+test('History without workouts', async ({ app, captureScreen }) => {
+  await app.openAs(TEST_LOGINS.newcomer);
+  await app.openTab('History');
+  await expect(app.getByText('No workouts here yet')).toBeVisible();
+  await captureScreen('history-empty');
+});
+
 test('History and review', async ({ app, captureScreen }) => {
   await app.openAs(TEST_LOGINS.runner);
   await scrollToText(app, 'Recent workouts');
@@ -29,10 +36,6 @@ test('History and review', async ({ app, captureScreen }) => {
   await app.openTab('History');
   await captureScreen('history');
 
-  await app.chooseOption('HIIT');
-  await captureScreen('history-empty');
-
-  await app.chooseOption('All');
   await openWorkout(app, /Riverside intervals/);
   await tapChart(app);
   await scrollToText(app, 'Riverside intervals');

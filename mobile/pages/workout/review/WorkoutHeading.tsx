@@ -1,5 +1,5 @@
-import { ACTIVITIES } from '@exerta/domain/activity';
 import type { LocalDate } from '@exerta/domain/localDate';
+import { formatRecordingTitle } from '@exerta/domain/recording/setup';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -18,7 +18,6 @@ import type { ReviewedWorkout } from '../workoutStats';
 
 export function WorkoutHeading({ workout }: { workout: ReviewedWorkout }): ReactNode {
   const today = useToday();
-  const activity = `${workout.indoor ? 'Indoor' : 'Outdoor'} ${ACTIVITIES[workout.type].noun}`;
   return (
     <View className="flex-row items-center gap-3">
       <ActivityTile type={workout.type} />
@@ -30,7 +29,7 @@ export function WorkoutHeading({ workout }: { workout: ReviewedWorkout }): React
           <SyncTag size="small" entityId={workout.id} />
         </View>
         <View className="flex-row flex-wrap">
-          <Text variant="label" color="muted">{`${activity} · `}</Text>
+          <Text variant="label" color="muted">{`${formatRecordingTitle(workout)} · `}</Text>
           <Text variant="label" color="muted">
             {formatStart(workout, today)}
           </Text>

@@ -1,4 +1,4 @@
-import { getZone, ZONE_NUMBERS, ZONES, type Zone } from '@exerta/domain/zones';
+import { formatZone, getZone, ZONE_NUMBERS, ZONES, type Zone } from '@exerta/domain/zones';
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -29,7 +29,7 @@ interface EffortSliderProps {
 export function EffortSlider({ value, onChange }: EffortSliderProps): ReactNode {
   const colors = useThemeColors();
   const zone = getZone(value);
-  const zoneLabel = `Zone ${zone} · ${ZONES[zone].name}`;
+  const zoneLabel = formatZone(zone);
   return (
     <View>
       <View className="flex-row items-center justify-center gap-3">

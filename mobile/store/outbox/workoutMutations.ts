@@ -13,6 +13,7 @@ import {
   removeTimeline,
   writeTimeline,
 } from '../timelineStorage';
+import { applyToCachedPosts } from './postCache';
 import { applyToCachedWorkouts } from './workoutCache';
 
 /** An upload without its timeline, which is too large for an outbox item. */
@@ -69,11 +70,13 @@ export function enqueueWorkoutUpdate(
 }
 
 /**
- * Discards the workout's queued changes, so a refused one cannot block the delete. The delete is
+ * Discards the workout's unsent posts and changes, so a refused one cannot block the delete. It is
  * sent even after a discarded create, whose response may have been lost.
  */
 export async function enqueueWorkoutDelete(account: Account, workout: Workout): Promise<void> {
-  const queuedItems = account.outbox.items.filter((item) => item.entityId === workout.id);
+  const queuedItems = account.outbox.items.filter((item) =>
+    [item.entityId, ...item.parentIds].includes(workout.id),
+  );
   for (const item of queuedItems) await account.outbox.discardItem(item.id);
   await enqueueWorkoutMutation(account, `Deleting “${workout.title}”`, {
     resource: 'workout',
@@ -100,6 +103,7 @@ export async function sendWorkoutMutation(
       break;
   }
   await applyToCachedWorkouts(queryClient, mutation);
+  await applyToCachedPosts(queryClient, mutation);
   // Streak, leaderboard, challenges, badges, posts and reports all derive from workouts.
   void queryClient.invalidateQueries();
 }

@@ -95,3 +95,14 @@ test('A refused post', async ({ app, page, captureScreen }) => {
   await expect(app.getByRole('button', 'Retry')).toBeVisible();
   await captureScreen('feed-refused');
 });
+
+test('A shared weekly report', async ({ app, captureScreen }) => {
+  await app.openAs(TEST_LOGINS.runner);
+  await app.pressButton(/^Your weekly report is ready/);
+  await app.pressButton('Share this week');
+  await app.pressButton(/to feed$/);
+  await expect(app.getByRole('button', 'Remove photo 1')).toBeVisible();
+  await app.pressButton('Post');
+  await expect(app.getByRole('button', 'Like, 0 likes')).toBeVisible();
+  await captureScreen('feed-report');
+});

@@ -9,7 +9,9 @@ export async function fetchComments(
   postId: string,
   cursor: Cursor,
 ): Promise<Page<Comment>> {
-  return (await api.get<Page<Comment>>(`/posts/${postId}/comments`, { params: { cursor } })).data;
+  // A new comment appears at the end, where a page that loads later would push it out of view.
+  const params = { cursor, limit: 100 };
+  return (await api.get<Page<Comment>>(`/posts/${postId}/comments`, { params })).data;
 }
 
 export async function createComment(

@@ -1,10 +1,10 @@
 import type { Post } from '@exerta/domain/schemas/post';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 
 import { PagedList } from '@/components/ui/PagedList';
-import { useOutboxItems } from '@/hooks/useOutbox';
+import { useAccount } from '@/hooks/useAccount';
 import { usePostList } from '@/hooks/usePosts';
 
 import { PostCard } from './PostCard';
@@ -21,14 +21,19 @@ export function PostList({ authorId, header, emptyState }: PostListProps): React
   const navigation = useNavigation();
   const list = usePostList(authorId);
   const listRef = useRef<FlashListRef<Post>>(null);
-  const unsentPostId = useOutboxItems().find(
-    (item) => item.entityId === list.data?.[0]?.id,
-  )?.entityId;
+  const { userId } = useAccount();
+  const firstPost = list.data?.[0];
+  const shownPostIdRef = useRef(firstPost?.id);
 
-  // Shows the post that the user has just written.
-  useEffect(() => {
-    if (unsentPostId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [unsentPostId]);
+  // Shows the post that the user has just written. A list under the composer cannot scroll yet.
+  useFocusEffect(
+    useCallback(() => {
+      if (firstPost?.userId === userId && firstPost.id !== shownPostIdRef.current) {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      }
+      shownPostIdRef.current = firstPost?.id;
+    }, [firstPost, userId]),
+  );
 
   return (
     <PagedList

@@ -55,7 +55,7 @@ export function buildRunnerWeek(weekIndex: number, profile: WorkoutProfile): Sch
     segments: EffortSegment[],
   ): ScheduledWorkout {
     const seed = weekIndex * 7 + weekdayIndex;
-    const speedFactor = 0.87 + weekIndex * 0.016 + 0.02 * getNoise(seed, 1);
+    const speedFactor = 0.84 + weekIndex * 0.018 + 0.02 * getNoise(seed, 1);
     const content = buildRecordedContent({ type, segments, seed, speedFactor }, profile);
     return { weekdayIndex, localTime, content: { ...content, title } };
   }

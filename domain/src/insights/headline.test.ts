@@ -6,7 +6,7 @@ const WEEK = { workouts: 3, loadStatus: 'within', effortPoints: 206, target: 175
 
 it.each([
   [206, 'You met your target of 175'],
-  [174.4, 'Just 1 point short of your target of 175'],
+  [174.4, '1 point short of your target of 175'],
   [70, 'You reached 40% of your target of 175'],
   [0, 'A break from your target of 175'],
 ])('describes %f points as "%s"', (effortPoints, expectedText) => {

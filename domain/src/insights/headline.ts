@@ -40,6 +40,6 @@ function describeTargetGap(effortPoints: number, target: number): string {
   if (points === target) return 'Level with';
   if (points > target) return `${formatWeekPoints(points - target)} over`;
   return points >= NEAR_MISS_FRACTION * target
-    ? `Just ${formatWeekPoints(target - points)} short of`
+    ? `${formatWeekPoints(target - points)} short of`
     : `You reached ${formatNumber((100 * points) / target)}% of`;
 }

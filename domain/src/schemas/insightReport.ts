@@ -128,7 +128,7 @@ export const reportDetailsSchema = z.object({
 });
 export type ReportDetails = z.infer<typeof reportDetailsSchema>;
 
-/** All-time figures through the end of the week, which spare the next report the whole history. */
+/** All-time figures through the end of the week, so that no report reads the whole history. */
 export const cumulativeStatsSchema = z.object({
   lastWorkoutDate: localDateSchema.nullable(),
   bestWeekPoints: z.int(),

@@ -26,7 +26,7 @@ export function InsightsScreen(): ReactNode {
         list={{ ...list, refetch: () => Promise.all([refetchList(), summaryQuery.refetch()]) }}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
-            {/* When both requests fail, the list's error speaks for the two. */}
+            {/* When both requests fail, only the list shows its error. */}
             {(summaryQuery.data || list.data || !list.error) && (
               <QueryContent query={summaryQuery} skeletonHeights={[176]}>
                 {(summary) => <WeekProgressCard title="This week so far" summary={summary} />}

@@ -45,7 +45,7 @@ export async function generateInsights(db: Database, userId: string, now: number
     );
 
     const dueReport = reports.find(({ summary }) => summary.weekStart === dueWeekStart);
-    // A report from before sign-up that exists only because of a late save is not news.
+    // A late save sends no push for the report of a week before sign-up that it creates.
     const isBackfill = staleWeekStart !== null && dueWeekStart < getSignUpWeekStart(user);
     if (dueReport && isReportDue && !isBackfill) {
       await enqueueReportPush(transaction, user, dueReport.summary);

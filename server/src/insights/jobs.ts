@@ -17,7 +17,7 @@ const regenerateInsightsJob: Job<{ userId: string }> = {
   run: ({ db, clock }, { userId }) => generateInsights(db, userId, clock.now()),
 };
 
-/** Monday's batch yields to pushes and to the regeneration after a late save. */
+/** Has a lower priority than pushes and than the regeneration after a late save. */
 const generateDueInsightsJob = {
   ...regenerateInsightsJob,
   name: 'generate_due_insights',

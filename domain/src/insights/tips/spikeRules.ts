@@ -40,7 +40,7 @@ export const SPIKE_RULES = [
         roundReportDistance(distanceM, units) / roundReportDistance(priorLongestM, units);
       return {
         title: 'Ease into the long run',
-        text: `${getWeekdayName(localDate)}’s ${formatReportDistance(distanceM, units)} was ${formatNumber(100 * (ratio - 1))}% beyond your longest run of the month before. Keep the next one to about ${formatReportDistance(priorLongestM, units)} or less while your legs catch up.`,
+        text: `${getWeekdayName(localDate)}’s ${formatReportDistance(distanceM, units)} was ${formatNumber(100 * (ratio - 1))}% beyond your longest run of the month before. Keep the next one at or below ${formatReportDistance(priorLongestM, units)} while your legs catch up.`,
       };
     },
   }),

@@ -75,10 +75,7 @@ function describeTopWorkout(
 ): Tip {
   const weekday = getWeekdayName(topWorkout.localDate);
   const { noun } = ACTIVITIES[topWorkout.type];
-  const name =
-    topWorkout.distanceM === null
-      ? `${weekday}’s ${noun}`
-      : `${weekday}’s ${formatReportDistance(topWorkout.distanceM, units)} ${noun}`;
+  const name = `${weekday}’s ${noun}`;
   const points = `${formatPoints(topWorkout.effortPoints)} points`;
 
   if (workoutCount === 1) {
@@ -95,8 +92,10 @@ function describeTopWorkout(
     };
   }
   const sharePct = formatNumber((100 * topWorkout.effortPoints) / effortPoints);
+  const distance =
+    topWorkout.distanceM === null ? '' : `${formatReportDistance(topWorkout.distanceM, units)} `;
   return {
-    title: `${weekday}’s ${noun} led the week`,
+    title: `Led by ${weekday}’s ${distance}${noun}`,
     text: `${name} earned ${points}, about ${sharePct}% of the week’s total.`,
   };
 }

@@ -11,7 +11,7 @@ interface InfoButtonProps {
   variant?: 'plain' | 'hero';
 }
 
-/** Opens the explanation of a figure. It takes up only the room of its icon. */
+/** Opens the explanation of a figure. Negative margins keep its touch target out of the layout. */
 export function InfoButton({ topic, variant = 'plain' }: InfoButtonProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { title, paragraphs } = INFO_TOPICS[topic];

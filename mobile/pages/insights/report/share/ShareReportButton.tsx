@@ -12,7 +12,7 @@ import { useServices } from '@/hooks/useRuntime';
 
 import { SummaryImage } from './SummaryImage';
 
-/** Opens a preview of the week's summary image, with the places to send it. */
+/** Opens a preview of the week's summary image, with its share actions. */
 export function ShareReportButton({ insight }: { insight: InsightDetail }): ReactNode {
   const navigation = useNavigation();
   const { imageSharing } = useServices();

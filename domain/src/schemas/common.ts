@@ -55,7 +55,8 @@ export function createTextSchema(fieldLabel: string, maxLength: number): z.ZodSt
     .string()
     .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, '').trim())
     .refine(
-      (text) => countCharacters(text) <= maxLength,
+      // A character has at most 2 code units. Counting 16 MB of them would allocate 128 MB.
+      (text) => text.length <= 2 * maxLength && countCharacters(text) <= maxLength,
       `${fieldLabel} can have at most ${formatNumber(maxLength)} characters.`,
     );
 }

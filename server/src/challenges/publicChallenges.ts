@@ -1,9 +1,8 @@
-import { tz } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { listScheduledChallenges } from '@exerta/domain/challenges/schedule';
-import { formatInstant, HOUR_MS } from '@exerta/domain/clock';
+import { formatInstant, HOUR_MS, MINUTE_MS } from '@exerta/domain/clock';
 import type { LocalDate } from '@exerta/domain/localDate';
 import type { ChallengeWindow } from '@exerta/domain/schemas/challenge';
-import { parseISO } from 'date-fns/parseISO';
 
 import { challenges } from './tables';
 import type { Database } from '../db/connection';
@@ -38,5 +37,8 @@ export function getUtcMidnight(date: LocalDate): string {
 }
 
 function convertUtcMidnight(utcMidnight: string, timeZone: string): string {
-  return formatInstant(parseISO(utcMidnight.slice(0, 10), { in: tz(timeZone) }).getTime());
+  const utcTime = Date.parse(utcMidnight);
+  const estimatedTime = utcTime - tzOffset(timeZone, new Date(utcTime)) * MINUTE_MS;
+  // The offset is read again because it can change between the two midnights.
+  return formatInstant(utcTime - tzOffset(timeZone, new Date(estimatedTime)) * MINUTE_MS);
 }

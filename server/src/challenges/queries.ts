@@ -142,6 +142,7 @@ function prepareList(
   const availableQuery = db
     .select({ ...viewColumns, ...selectSortKey(challenges.endsAt) })
     .from(challenges)
+    // Yields null entry columns, since both halves must select the same columns.
     .leftJoin(challengeEntries, sql`false`)
     .leftJoin(users, isVisibleCreator)
     .where(

@@ -29,7 +29,7 @@ test('Challenge', async ({ app, captureScreen }) => {
   await app.pressButton(/^Hard hour/);
   await captureScreen('challenge');
 
-  await scrollToCenter(app.getByRole('button', /^Aiko Kato/));
+  await scrollToCenter(app.getByRole('button', 'Leave challenge'));
   await captureScreen('challenge-friends');
 
   await app.pressButton('Back');

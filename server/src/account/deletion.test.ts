@@ -13,6 +13,7 @@ import {
 } from '../../test/challenges';
 import { createComment, createPost, uploadPhoto } from '../../test/feedFixtures';
 import { setUpTestServer } from '../../test/testServer';
+import { enqueueInsightGeneration } from '../insights/jobs';
 
 const server = setUpTestServer();
 
@@ -103,6 +104,16 @@ it('leaves neither the ID nor the email address in any table', async () => {
 
   expect(response.statusCode).toBe(204);
   expect(await listTablesContaining(...identifiers)).toEqual([]);
+});
+
+it('leaves no failed job when a report was scheduled during the deletion', async () => {
+  const user = await server.createTestUser();
+  await user.delete('/me');
+
+  await enqueueInsightGeneration(server.context.db, user.id);
+  await server.runDueJobs();
+
+  await expect.poll(() => listTablesContaining(user.id), { timeout: 10_000 }).toEqual([]);
 });
 
 it('leaves only the photos of other people in the media directory', async () => {

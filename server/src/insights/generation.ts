@@ -14,7 +14,7 @@ import {
   replaceReports,
 } from './reportStorage';
 import { getDueWeekStart, getSignUpWeekStart } from './schedule';
-import { lockUser } from '../account/queries';
+import { lockUserIfExists } from '../account/queries';
 import type { UserRow } from '../account/tables';
 import type { Database } from '../db/connection';
 import { enqueueJob } from '../jobs/queue';
@@ -29,7 +29,8 @@ const EPOCH_WEEK_START = '1999-12-20';
  */
 export async function generateInsights(db: Database, userId: string, now: number): Promise<void> {
   await db.transaction(async (transaction) => {
-    const user = await lockUser(transaction, userId);
+    const user = await lockUserIfExists(transaction, userId);
+    if (!user) return;
     const staleWeekStart = await clearStaleMark(transaction, userId);
     const latestWeekStart = (await findLatestWeekStart(transaction, userId)) ?? EPOCH_WEEK_START;
     const dueWeekStart = getDueWeekStart(now, user.timeZone);

@@ -2,7 +2,7 @@ import { DAY_MS, formatInstant } from '@exerta/domain/clock';
 import { addDays, getWeekStart } from '@exerta/domain/localDate';
 import { joinChallenge } from '@exerta/server/challenges/entries';
 import { createPublicChallenges } from '@exerta/server/challenges/publicChallenges';
-import { prepareChallengeList } from '@exerta/server/challenges/queries';
+import { listChallenges } from '@exerta/server/challenges/queries';
 import { challenges } from '@exerta/server/challenges/tables';
 import type { ServerContext } from '@exerta/server/context';
 import { getLocalDate } from '@exerta/server/timeZone';
@@ -39,11 +39,10 @@ export async function seedChallenges(
     endsAt: formatInstant(getSeedTime(coach, addDays(weekStart, 14), '00:00')),
   });
 
-  const listChallenges = prepareChallengeList(db);
   for (const weekOffset of WEEK_OFFSETS) {
     const time = clock.now() + weekOffset * 7 * DAY_MS;
     await createPublicChallenges(db, time);
-    const { items } = await listChallenges(runner, { status: 'current', limit: 100 }, time);
+    const { items } = await listChallenges(db, runner, { status: 'current', limit: 100 }, time);
     for (const { id, title } of items) {
       for (const user of participantsByTitle[title] ?? [])
         await joinChallenge(db, user.id, id, time);

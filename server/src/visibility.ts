@@ -3,6 +3,9 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 // The one visibility policy. Every query that returns or changes another user's data filters with
 // these conditions, and a row that fails them is answered as not found.
 
+/** In a prepared query: the ID of the user who makes the request. */
+export const VIEWER_ID = sql.placeholder('viewerId');
+
 /** A user ID as a value, a column or a placeholder. */
 type UserId = string | SQLWrapper;
 

@@ -6,9 +6,10 @@ import {
   hasValidHeartRateReserve,
   HEART_RATE_RESERVE_MESSAGE,
 } from '@exerta/domain/schemas/profile';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/connection';
+import { prepareQuery } from '../db/preparedQuery';
 import { createUnauthorizedError, createValidationError } from '../http/errors';
 import { assertTimeZone, getLocalDate } from '../timeZone';
 import { users, type UserRow } from './tables';
@@ -37,8 +38,15 @@ export async function lockUserIfExists(
   return row ?? null;
 }
 
+const selectUser = prepareQuery('select_user', (db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
 export async function getUser(db: Database, userId: string, now: number): Promise<User> {
-  const [row] = await db.select().from(users).where(eq(users.id, userId));
+  const [row] = await selectUser(db, { userId });
   if (!row) throw createUnauthorizedError();
   const { passwordHash, searchName, ...fields } = row;
   const today = getLocalDate(now, row.timeZone);

@@ -5,6 +5,7 @@ import { users, type UserRow } from '../account/tables';
 import type { ServerContext } from '../context';
 import { authTokens } from './tables';
 import { calculateSha256 } from './tokens';
+import { prepareQuery } from '../db/preparedQuery';
 import { createNotFoundError, createUnauthorizedError } from '../http/errors';
 import type { App } from '../http/routes';
 
@@ -28,17 +29,18 @@ declare module 'fastify' {
   }
 }
 
-export function registerAccessControl(app: App, { db, config }: ServerContext): void {
-  const sessionQuery = db
+const selectSession = prepareQuery('select_session', (db) =>
+  db
     .select({
       tokenHash: authTokens.tokenHash,
       user: { id: users.id, timeZone: users.timeZone, units: users.units },
     })
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
-    .where(eq(authTokens.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    .where(eq(authTokens.tokenHash, sql.placeholder('tokenHash'))),
+);
 
+export function registerAccessControl(app: App, { db, config }: ServerContext): void {
   app.decorateRequest('session', null);
   app.decorateRequest('user', {
     getter() {
@@ -49,7 +51,7 @@ export function registerAccessControl(app: App, { db, config }: ServerContext): 
   app.addHook('onRequest', async (request) => {
     const tokenHash = hashBearerToken(request);
     if (tokenHash === null) return;
-    const [session] = await sessionQuery.execute({ tokenHash });
+    const [session] = await selectSession(db, { tokenHash });
     request.session = session ?? null;
   });
 

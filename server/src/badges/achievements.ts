@@ -6,17 +6,12 @@ import { and, between, eq, sql } from 'drizzle-orm';
 import { userBadges } from './tables';
 import { challengeEntries, challenges } from '../challenges/tables';
 import type { Database } from '../db/connection';
+import { prepareQuery } from '../db/preparedQuery';
 
-/**
- * Returns what `userId` achieved from `startDate` to `endDate`, inclusive. An achievement has the
- * local date of the workout that earned it, whenever that workout reached the server.
- */
-export async function listAchievements(
-  db: Database,
-  userId: string,
-  startDate: LocalDate,
-  endDate: LocalDate,
-): Promise<Achievements> {
+const selectAchievements = prepareQuery('select_achievements', (db) => {
+  const userId = sql.placeholder('userId');
+  const startDate = sql.placeholder('startDate');
+  const endDate = sql.placeholder('endDate');
   const badgeQuery = db
     .select({
       key: sql<string>`${userBadges.code}`.as('key'),
@@ -39,8 +34,20 @@ export async function listAchievements(
         between(challengeEntries.completedDate, startDate, endDate),
       ),
     );
-  const rows = await badgeQuery.unionAll(challengeQuery).orderBy(sql`earned_at, key`);
+  return badgeQuery.unionAll(challengeQuery).orderBy(sql`earned_at, key`);
+});
 
+/**
+ * Returns what `userId` achieved from `startDate` to `endDate`, inclusive. An achievement has the
+ * local date of the workout that earned it, whenever that workout reached the server.
+ */
+export async function listAchievements(
+  db: Database,
+  userId: string,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<Achievements> {
+  const rows = await selectAchievements(db, { userId, startDate, endDate });
   return {
     badges: rows
       .filter(({ challengeTitle }) => challengeTitle === null)

@@ -1,7 +1,7 @@
 import { listQualifiedBadgeCodes } from '@exerta/domain/badges';
 import type { LocalDate } from '@exerta/domain/localDate';
 
-import { prepareBadgeStateQuery } from './queries';
+import { getBadgeState } from './queries';
 import { userBadges } from './tables';
 import type { Database } from '../db/connection';
 
@@ -12,8 +12,7 @@ export async function awardBadges(
   earnedAt: string,
   earnedDate: LocalDate,
 ): Promise<void> {
-  const getBadgeState = prepareBadgeStateQuery(transaction);
-  const { metrics, earnedAtByCode } = await getBadgeState(userId);
+  const { metrics, earnedAtByCode } = await getBadgeState(transaction, userId);
   const newCodes = listQualifiedBadgeCodes(metrics).filter((code) => !earnedAtByCode[code]);
   if (newCodes.length === 0) return;
   await transaction

@@ -16,6 +16,7 @@ import { lifetimeTotals, userBadges } from './tables';
 import { users } from '../account/tables';
 import { challengeEntries } from '../challenges/tables';
 import type { Database } from '../db/connection';
+import { prepareQuery } from '../db/preparedQuery';
 import { createUnauthorizedError } from '../http/errors';
 import { dailyTotals } from '../workouts/tables';
 
@@ -57,19 +58,18 @@ const badgeStateColumns = {
   )`,
 };
 
-export function prepareBadgeStateQuery(db: Database): (userId: string) => Promise<BadgeState> {
-  const query = db
+const selectBadgeState = prepareQuery('select_badge_state', (db) =>
+  db
     .select(badgeStateColumns)
     .from(users)
     .leftJoin(lifetimeTotals, eq(lifetimeTotals.userId, users.id))
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('get_badge_state');
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
 
-  return async (userId) => {
-    const [state] = await query.execute({ userId });
-    if (!state) throw createUnauthorizedError();
-    return state;
-  };
+export async function getBadgeState(db: Database, userId: string): Promise<BadgeState> {
+  const [state] = await selectBadgeState(db, { userId });
+  if (!state) throw createUnauthorizedError();
+  return state;
 }
 
 export function buildBadges({ metrics, earnedAtByCode }: BadgeState, units: Units): Badge[] {

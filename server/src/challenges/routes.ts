@@ -11,12 +11,10 @@ import type { ServerContext } from '../context';
 import { joinChallenge, leaveChallenge } from './entries';
 import { createChallenge, deleteChallenge } from './mutations';
 import { listParticipants } from './participants';
-import { getChallenge, prepareChallengeList } from './queries';
+import { getChallenge, listChallenges } from './queries';
 import { NO_CONTENT_RESPONSE, type App } from '../http/routes';
 
 export function registerChallengeRoutes(app: App, { db, clock }: ServerContext): void {
-  const listChallenges = prepareChallengeList(db);
-
   app.get(
     '/challenges',
     {
@@ -25,7 +23,7 @@ export function registerChallengeRoutes(app: App, { db, clock }: ServerContext):
         response: { 200: createPageSchema(challengeSchema) },
       },
     },
-    ({ user, query }) => listChallenges(user, query, clock.now()),
+    ({ user, query }) => listChallenges(db, user, query, clock.now()),
   );
 
   app.post(

@@ -1,11 +1,44 @@
-import { idSchema, instantSchema, type Page } from '@exerta/domain/schemas/common';
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { idSchema, instantSchema, type Page, type PageQuery } from '@exerta/domain/schemas/common';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { createValidationError } from './errors';
 
-/** The sort key of a list that is ordered by an instant in UTC and then by ID. */
-export const timeCursorSchema = z.tuple([instantSchema.endsWith('Z'), idSchema]);
+/** In a prepared query for one page: `limit` + 1, because the extra row reveals a next page. */
+export const ROW_LIMIT = sql.placeholder('rowLimit');
+
+/** In a prepared query for one page: the sort value and the ID of the previous page's last row. */
+export const CURSOR_KEY = sql`(${sql.placeholder('cursorValue')}, ${sql.placeholder('cursorId')})`;
+
+/** The order of a list, which is by one value and then by ID. */
+interface SortOrder {
+  cursorSchema: z.ZodType<[value: string | number, id: string]>;
+  /** Precedes every row, so that the first page uses the same query as the others. */
+  startValue: string | number;
+}
+
+const timeCursorSchema = z.tuple([instantSchema.endsWith('Z'), idSchema]);
+
+export const NEWEST_FIRST: SortOrder = { cursorSchema: timeCursorSchema, startValue: 'infinity' };
+export const OLDEST_FIRST: SortOrder = { cursorSchema: timeCursorSchema, startValue: '-infinity' };
+export const HIGHEST_FIRST: SortOrder = {
+  cursorSchema: z.tuple([z.int(), idSchema]),
+  startValue: Number.MAX_SAFE_INTEGER,
+};
+
+/** Returns the values of the placeholders in `ROW_LIMIT` and `CURSOR_KEY`. */
+export function getPageValues(
+  { cursor, limit }: PageQuery,
+  { cursorSchema, startValue }: SortOrder,
+): Record<string, unknown> {
+  const [cursorValue, cursorId] = cursor ? decodeCursor(cursor, cursorSchema) : [startValue, null];
+  return { cursorValue, cursorId, rowLimit: limit + 1 };
+}
+
+/** Matches the rows after the cursor in a list with a descending order. */
+export function isBelowCursor(sortValue: SQLWrapper, id: SQLWrapper): SQL {
+  return sql`(${sortValue}, ${id}) < ${CURSOR_KEY}`;
+}
 
 /** Builds a page from `rows`, which the query limits to `limit` + 1 to detect a next page. */
 export function buildPage<Item>(
@@ -27,17 +60,16 @@ export function decodeCursor<SortKey>(cursor: string, schema: z.ZodType<SortKey>
   }
 }
 
-/** Matches the rows after `cursor` in a list that is ordered newest first. */
+function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
 export function isOlderThanCursor(
-  timeColumn: Column,
-  idColumn: Column,
+  timeColumn: SQLWrapper,
+  idColumn: SQLWrapper,
   cursor: string | undefined,
 ): SQL | undefined {
   if (!cursor) return undefined;
   const [time, id] = decodeCursor(cursor, timeCursorSchema);
   return sql`(${timeColumn}, ${idColumn}) < (${time}, ${id})`;
-}
-
-function encodeCursor(sortKey: unknown): string {
-  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }

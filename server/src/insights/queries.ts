@@ -12,8 +12,9 @@ import { insights, staleInsights } from './tables';
 import type { RequestUser } from '../auth/accessControl';
 import { listAchievements } from '../badges/achievements';
 import type { Database } from '../db/connection';
+import { prepareQuery } from '../db/preparedQuery';
 import { createNotFoundError } from '../http/errors';
-import { buildPage, decodeCursor } from '../http/pagination';
+import { buildPage, decodeCursor, ROW_LIMIT } from '../http/pagination';
 import { workouts } from '../workouts/tables';
 
 type InsightRow = Pick<Insight, 'id' | 'userId' | 'isRead' | 'isStale'> & { summary: unknown };
@@ -32,31 +33,28 @@ const isMarkedStale = and(
 );
 const isOwnInsight = eq(insights.userId, sql.placeholder('userId'));
 
-/** Prepares the statement once, and returns the function that lists reports, newest first. */
-export function prepareListInsights(
-  db: Database,
-): (user: RequestUser, pageQuery: PageQuery) => Promise<Page<Insight>> {
-  const statement = db
+const selectInsights = prepareQuery('select_insights', (db) =>
+  db
     .select(insightColumns)
     .from(insights)
     .leftJoin(staleInsights, isMarkedStale)
     .where(and(isOwnInsight, lt(insights.weekStart, sql.placeholder('beforeDate'))))
     .orderBy(desc(insights.weekStart))
-    .limit(sql.placeholder('rowCount'))
-    .prepare('list_insights');
+    .limit(ROW_LIMIT),
+);
 
-  return async (user, { cursor, limit }) => {
-    const beforeDate = cursor ? decodeCursor(cursor, localDateSchema) : 'infinity';
-    const rows = await statement.execute({ userId: user.id, beforeDate, rowCount: limit + 1 });
-    const items = rows.map((row) => convertInsightRow(row, user.units));
-    return buildPage(items, limit, (insight) => insight.weekStart);
-  };
+export async function listInsights(
+  db: Database,
+  user: RequestUser,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Insight>> {
+  const beforeDate = cursor ? decodeCursor(cursor, localDateSchema) : 'infinity';
+  const rows = await selectInsights(db, { userId: user.id, beforeDate, rowLimit: limit + 1 });
+  const items = rows.map((row) => convertInsightRow(row, user.units));
+  return buildPage(items, limit, (insight) => insight.weekStart);
 }
 
-/** Prepares the statement once, and returns the function that reads one report. */
-export function prepareGetInsight(
-  db: Database,
-): (user: RequestUser, weekStart: LocalDate) => Promise<InsightDetail> {
+const selectInsight = prepareQuery('select_insight', (db) => {
   const otherInsights = alias(insights, 'other_insights');
   const isSameUser = eq(otherInsights.userId, insights.userId);
   const previousWeekQuery = db
@@ -77,7 +75,7 @@ export function prepareGetInsight(
         between(workouts.localDate, insights.weekStart, sql`${insights.weekStart} + 6`),
       ),
     );
-  const statement = db
+  return db
     .select({
       ...insightColumns,
       details: insights.details,
@@ -87,29 +85,32 @@ export function prepareGetInsight(
     })
     .from(insights)
     .leftJoin(staleInsights, isMarkedStale)
-    .where(and(isOwnInsight, eq(insights.weekStart, sql.placeholder('weekStart'))))
-    .prepare('get_insight');
+    .where(and(isOwnInsight, eq(insights.weekStart, sql.placeholder('weekStart'))));
+});
 
-  return async (user, weekStart) => {
-    const [[row], achievements] = await Promise.all([
-      statement.execute({ userId: user.id, weekStart }),
-      listAchievements(db, user.id, weekStart, addDays(weekStart, 6)),
-    ]);
-    if (!row) throw createNotFoundError('report');
-    const details = reportDetailsSchema.parse(row.details);
-    return {
-      ...convertInsightRow(row, user.units),
-      ...details,
-      followUp: details.followUp && renderFollowUp(details.followUp),
-      // A deleted workout has no title, and stays in a stale report until it is regenerated.
-      weekWorkouts: details.weekWorkouts.map((workout) => ({
-        ...workout,
-        title: row.titlesById?.[workout.id] ?? ACTIVITIES[workout.type].label,
-      })),
-      achievements,
-      previousWeekStart: row.previousWeekStart,
-      nextWeekStart: row.nextWeekStart,
-    };
+export async function getInsight(
+  db: Database,
+  user: RequestUser,
+  weekStart: LocalDate,
+): Promise<InsightDetail> {
+  const [[row], achievements] = await Promise.all([
+    selectInsight(db, { userId: user.id, weekStart }),
+    listAchievements(db, user.id, weekStart, addDays(weekStart, 6)),
+  ]);
+  if (!row) throw createNotFoundError('report');
+  const details = reportDetailsSchema.parse(row.details);
+  return {
+    ...convertInsightRow(row, user.units),
+    ...details,
+    followUp: details.followUp && renderFollowUp(details.followUp),
+    // A deleted workout has no title, and stays in a stale report until it is regenerated.
+    weekWorkouts: details.weekWorkouts.map((workout) => ({
+      ...workout,
+      title: row.titlesById?.[workout.id] ?? ACTIVITIES[workout.type].label,
+    })),
+    achievements,
+    previousWeekStart: row.previousWeekStart,
+    nextWeekStart: row.nextWeekStart,
   };
 }
 

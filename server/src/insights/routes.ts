@@ -6,25 +6,22 @@ import {
 } from '@exerta/domain/schemas/insight';
 
 import type { ServerContext } from '../context';
-import { markInsightRead, prepareGetInsight, prepareListInsights } from './queries';
+import { getInsight, listInsights, markInsightRead } from './queries';
 import { NO_CONTENT_RESPONSE, type App } from '../http/routes';
 
 export function registerInsightRoutes(app: App, { db }: ServerContext): void {
-  const listInsights = prepareListInsights(db);
-  const getInsight = prepareGetInsight(db);
-
   app.get(
     '/insights',
     {
       schema: { querystring: pageQuerySchema, response: { 200: createPageSchema(insightSchema) } },
     },
-    ({ user, query }) => listInsights(user, query),
+    ({ user, query }) => listInsights(db, user, query),
   );
 
   app.get(
     '/insights/:weekStart',
     { schema: { params: insightParamsSchema, response: { 200: insightDetailSchema } } },
-    ({ user, params }) => getInsight(user, params.weekStart),
+    ({ user, params }) => getInsight(db, user, params.weekStart),
   );
 
   app.put(

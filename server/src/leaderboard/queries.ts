@@ -1,26 +1,30 @@
 import { convertScoreToPoints } from '@exerta/domain/leaderboardScore';
 import type { LocalDate } from '@exerta/domain/localDate';
-import { idSchema, type PageQuery } from '@exerta/domain/schemas/common';
+import type { PageQuery } from '@exerta/domain/schemas/common';
 import type { Leaderboard, LeaderboardScope, Standing } from '@exerta/domain/schemas/leaderboard';
+import type { PublicUser } from '@exerta/domain/schemas/publicUser';
 import { and, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
 
 import { scoreBuckets } from './tables';
 import { publicUserColumns, users } from '../account/tables';
 import type { Database } from '../db/connection';
+import { prepareQuery, type PreparedQuery } from '../db/preparedQuery';
 import { getOnlyRow } from '../db/rows';
-import { buildPage, decodeCursor } from '../http/pagination';
+import {
+  buildPage,
+  getPageValues,
+  HIGHEST_FIRST,
+  isBelowCursor,
+  ROW_LIMIT,
+} from '../http/pagination';
 import { hasFinishedProfile } from '../people/queries';
 import { follows } from '../people/tables';
-import { canViewPerson } from '../visibility';
+import { canViewPerson, VIEWER_ID } from '../visibility';
 
-type GetLeaderboard = (
-  viewerId: string,
-  localDate: LocalDate,
-  page: PageQuery,
-) => Promise<Leaderboard>;
-
-const VIEWER_ID = sql.placeholder('viewerId');
+interface RankedScore {
+  score: number;
+  rank: number;
+}
 
 // Table statistics rarely include today, so PostgreSQL would plan for one row and then read the
 // whole day. The subquery hides the date from the planner, which assumes an average day instead.
@@ -33,12 +37,14 @@ const SCORES = {
     where local_date = ${LOCAL_DATE} and leaderboard_score > 0
   ) as scores`,
   friends: sql`(
-    select friends.id as user_id, coalesce(leaderboard_score, 0) as score
+    select friend.id as user_id, coalesce((
+      select leaderboard_score from daily_totals
+      where local_date = ${LOCAL_DATE} and user_id = friend.id
+    ), 0) as score
     from (
       select followee_id as id from follows where follower_id = ${VIEWER_ID}
       union all select ${VIEWER_ID}
-    ) as friends
-    left join daily_totals on user_id = friends.id and local_date = ${LOCAL_DATE}
+    ) as friend
   ) as scores`,
 };
 
@@ -54,63 +60,88 @@ const HIGHER_SCORE_COUNTS = {
   friends: sql`(select count(*) from ${SCORES.friends} where score > viewer_score)`,
 };
 
-const scoreCursorSchema = z.tuple([z.int(), idSchema]);
+// Hidden people are removed after ranking, so blocking someone never improves a global rank.
+function prepareRanking(
+  scope: LeaderboardScope,
+): PreparedQuery<RankedScore & { user: PublicUser }> {
+  return prepareQuery(`select_${scope}_ranking`, (db) =>
+    db
+      .select({
+        user: publicUserColumns,
+        score: sql`score`.mapWith(Number),
+        rank: sql`rank`.mapWith(Number),
+      })
+      // Sorting before the join means that only the users of the page are read.
+      .from(
+        sql`(
+          select *, rank() over (order by score desc) from ${SCORES[scope]}
+          order by score desc, user_id desc
+        ) as ranking`,
+      )
+      .innerJoin(users, eq(users.id, sql`user_id`))
+      .where(
+        and(
+          hasFinishedProfile,
+          canViewPerson(VIEWER_ID, users.id),
+          isBelowCursor(sql`score`, sql`user_id`),
+        ),
+      )
+      .orderBy(sql`score desc, user_id desc`)
+      .limit(ROW_LIMIT),
+  );
+}
 
-export function prepareLeaderboard(db: Database, scope: LeaderboardScope): GetLeaderboard {
-  // Hidden people are removed after ranking, so blocking someone never improves a global rank.
-  const entryStatement = db
-    .select({
-      user: publicUserColumns,
-      score: sql`score`.mapWith(Number),
-      rank: sql`rank`.mapWith(Number),
-    })
-    .from(sql`(select *, rank() over (order by score desc) from ${SCORES[scope]}) as ranking`)
-    .innerJoin(users, eq(users.id, sql`user_id`))
-    .where(
-      and(
-        hasFinishedProfile,
-        canViewPerson(VIEWER_ID, users.id),
-        sql`(score, user_id) < (${sql.placeholder('cursorScore')}, ${sql.placeholder('cursorUserId')})`,
+function prepareViewerRank(
+  scope: LeaderboardScope,
+): PreparedQuery<RankedScore & { followingCount: number }> {
+  return prepareQuery(`select_${scope}_viewer_rank`, (db) =>
+    db
+      .select({
+        score: sql`viewer_score`.mapWith(Number),
+        rank: sql`${HIGHER_SCORE_COUNTS[scope]} + 1`.mapWith(Number),
+        followingCount: db.$count(follows, eq(follows.followerId, VIEWER_ID)),
+      })
+      .from(
+        sql`(
+          select coalesce(max(leaderboard_score), 0) as viewer_score from daily_totals
+          where user_id = ${VIEWER_ID} and local_date = ${LOCAL_DATE}
+        ) as viewer`,
       ),
-    )
-    .orderBy(sql`score desc, user_id desc`)
-    .limit(sql.placeholder('rowLimit'))
-    .prepare(`list_${scope}_ranking`);
+  );
+}
 
-  const viewerStatement = db
-    .select({
-      score: sql`viewer_score`.mapWith(Number),
-      rank: sql`${HIGHER_SCORE_COUNTS[scope]} + 1`.mapWith(Number),
-      followingCount: db.$count(follows, eq(follows.followerId, VIEWER_ID)),
-    })
-    .from(
-      sql`(
-        select coalesce(max(leaderboard_score), 0) as viewer_score from daily_totals
-        where user_id = ${VIEWER_ID} and local_date = ${LOCAL_DATE}
-      ) as viewer`,
-    )
-    .prepare(`get_${scope}_rank`);
+const QUERIES_BY_SCOPE = {
+  friends: {
+    selectRanking: prepareRanking('friends'),
+    selectViewerRank: prepareViewerRank('friends'),
+  },
+  global: {
+    selectRanking: prepareRanking('global'),
+    selectViewerRank: prepareViewerRank('global'),
+  },
+};
 
-  return async (viewerId, localDate, { cursor, limit }) => {
-    const [cursorScore, cursorUserId] = cursor
-      ? decodeCursor(cursor, scoreCursorSchema)
-      : [Number.MAX_SAFE_INTEGER, null];
-    const parameters = { viewerId, localDate, cursorScore, cursorUserId, rowLimit: limit + 1 };
-    const [entryRows, viewerRow] = await Promise.all([
-      entryStatement.execute(parameters),
-      viewerStatement.execute(parameters).then(getOnlyRow),
-    ]);
-    const page = buildPage(entryRows, limit, ({ score, user }) => [score, user.id]);
-    return {
-      localDate,
-      currentUser: convertToStanding(viewerRow),
-      followingCount: viewerRow.followingCount,
-      items: page.items.map((row) => ({ user: row.user, ...convertToStanding(row) })),
-      nextCursor: page.nextCursor,
-    };
+export async function getLeaderboard(
+  db: Database,
+  viewerId: string,
+  localDate: LocalDate,
+  query: PageQuery & { scope: LeaderboardScope },
+): Promise<Leaderboard> {
+  const { selectRanking, selectViewerRank } = QUERIES_BY_SCOPE[query.scope];
+  const [entryRows, viewerRow] = await Promise.all([
+    selectRanking(db, { viewerId, localDate, ...getPageValues(query, HIGHEST_FIRST) }),
+    selectViewerRank(db, { viewerId, localDate }).then(getOnlyRow),
+  ]);
+  const page = buildPage(entryRows, query.limit, ({ score, user }) => [score, user.id]);
+  return {
+    localDate,
+    currentUser: convertToStanding(viewerRow),
+    followingCount: viewerRow.followingCount,
+    items: page.items.map((row) => ({ user: row.user, ...convertToStanding(row) })),
+    nextCursor: page.nextCursor,
   };
 }
 
-function convertToStanding({ score, rank }: { score: number; rank: number }): Standing {
+function convertToStanding({ score, rank }: RankedScore): Standing {
   return { rank: score > 0 ? rank : null, effortPoints: convertScoreToPoints(score) };
 }

@@ -1,12 +1,13 @@
 import { formatInstant } from '@exerta/domain/clock';
 import type { LocalDate } from '@exerta/domain/localDate';
 import type { Nudge, NudgeCreate } from '@exerta/domain/schemas/nudge';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { nudges } from './tables';
 import { publicUserColumns, users } from '../account/tables';
 import type { RequestUser } from '../auth/accessControl';
 import type { Database } from '../db/connection';
+import { prepareQuery } from '../db/preparedQuery';
 import { getOnlyRow } from '../db/rows';
 import { ApiError, createIdConflictError } from '../http/errors';
 import { enqueueJob } from '../jobs/queue';
@@ -15,15 +16,24 @@ import { follows } from '../people/tables';
 import { sendPushJob } from '../push/sendPushJob';
 import { getLocalDate } from '../timeZone';
 
+const selectSentNudges = prepareQuery('select_sent_nudges', (db) =>
+  db
+    .select()
+    .from(nudges)
+    .where(
+      and(
+        eq(nudges.fromId, sql.placeholder('fromId')),
+        eq(nudges.localDate, sql.placeholder('localDate')),
+      ),
+    ),
+);
+
 export function listSentNudges(
   db: Database,
   fromId: string,
   localDate: LocalDate,
 ): Promise<Nudge[]> {
-  return db
-    .select()
-    .from(nudges)
-    .where(and(eq(nudges.fromId, fromId), eq(nudges.localDate, localDate)));
+  return selectSentNudges(db, { fromId, localDate });
 }
 
 /** Stores a nudge and enqueues its push. Repeating `id` returns the stored nudge with `isNew` false. */

@@ -8,27 +8,34 @@ import { lockUserPair } from './queries';
 import { blocks } from './tables';
 import { publicUserColumns, users } from '../account/tables';
 import type { Database } from '../db/connection';
+import { prepareQuery } from '../db/preparedQuery';
 import { createNotFoundError, createValidationError } from '../http/errors';
-import { buildPage, isOlderThanCursor } from '../http/pagination';
+import {
+  buildPage,
+  getPageValues,
+  isBelowCursor,
+  NEWEST_FIRST,
+  ROW_LIMIT,
+} from '../http/pagination';
+import { VIEWER_ID } from '../visibility';
 
-export async function listBlockedPeople(
-  db: Database,
-  blockerId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<PublicUser>> {
-  const rows = await db
+const selectBlockedPeople = prepareQuery('select_blocked_people', (db) =>
+  db
     .select({ ...publicUserColumns, blockedAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(
-      and(
-        eq(blocks.blockerId, blockerId),
-        isOlderThanCursor(blocks.createdAt, blocks.blockedId, cursor),
-      ),
-    )
+    .where(and(eq(blocks.blockerId, VIEWER_ID), isBelowCursor(blocks.createdAt, blocks.blockedId)))
     .orderBy(desc(blocks.createdAt), desc(blocks.blockedId))
-    .limit(limit + 1);
-  return buildPage(rows, limit, ({ blockedAt, id }) => [blockedAt, id]);
+    .limit(ROW_LIMIT),
+);
+
+export async function listBlockedPeople(
+  db: Database,
+  viewerId: string,
+  query: PageQuery,
+): Promise<Page<PublicUser>> {
+  const rows = await selectBlockedPeople(db, { viewerId, ...getPageValues(query, NEWEST_FIRST) });
+  return buildPage(rows, query.limit, ({ blockedAt, id }) => [blockedAt, id]);
 }
 
 /** Does not require `blockedId` to be visible, so that blocking first cannot prevent being blocked. */

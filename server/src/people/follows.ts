@@ -1,46 +1,58 @@
 import { formatInstant } from '@exerta/domain/clock';
-import type { Page, PageQuery } from '@exerta/domain/schemas/common';
-import type { FollowDirection, Person } from '@exerta/domain/schemas/people';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import type { Page } from '@exerta/domain/schemas/common';
+import type { FollowListQuery, Person } from '@exerta/domain/schemas/people';
+import { and, desc, eq, type Column } from 'drizzle-orm';
 
-import { getPersonColumns, isFollow, lockUserPair } from './queries';
+import { isFollow, lockUserPair, personColumns } from './queries';
 import { follows } from './tables';
 import { users } from '../account/tables';
 import type { Database } from '../db/connection';
+import { prepareQuery, type PreparedQuery } from '../db/preparedQuery';
 import { createNotFoundError, createValidationError } from '../http/errors';
-import { buildPage, decodeCursor, timeCursorSchema } from '../http/pagination';
-import { canViewPerson } from '../visibility';
+import {
+  buildPage,
+  getPageValues,
+  isBelowCursor,
+  NEWEST_FIRST,
+  ROW_LIMIT,
+} from '../http/pagination';
+import { canViewPerson, VIEWER_ID } from '../visibility';
 
-type ListFollows = (viewerId: string, query: PageQuery) => Promise<Page<Person>>;
+function prepareFollowPage(
+  name: string,
+  viewerColumn: Column,
+  personColumn: Column,
+): PreparedQuery<Person & { followedAt: string }> {
+  return prepareQuery(name, (db) =>
+    db
+      .select({ ...personColumns, followedAt: follows.createdAt })
+      .from(follows)
+      .innerJoin(users, eq(users.id, personColumn))
+      .where(and(eq(viewerColumn, VIEWER_ID), isBelowCursor(follows.createdAt, personColumn)))
+      .orderBy(desc(follows.createdAt), desc(personColumn))
+      .limit(ROW_LIMIT),
+  );
+}
 
-const FOLLOW_COLUMNS = {
-  following: { viewerColumn: follows.followerId, personColumn: follows.followeeId },
-  followers: { viewerColumn: follows.followeeId, personColumn: follows.followerId },
-};
+const selectFollowees = prepareFollowPage(
+  'select_followees',
+  follows.followerId,
+  follows.followeeId,
+);
+const selectFollowers = prepareFollowPage(
+  'select_followers',
+  follows.followeeId,
+  follows.followerId,
+);
 
-export function prepareFollowList(db: Database, direction: FollowDirection): ListFollows {
-  const { viewerColumn, personColumn } = FOLLOW_COLUMNS[direction];
-  const statement = db
-    .select({ ...getPersonColumns(sql.placeholder('viewerId')), followedAt: follows.createdAt })
-    .from(follows)
-    .innerJoin(users, eq(users.id, personColumn))
-    .where(
-      and(
-        eq(viewerColumn, sql.placeholder('viewerId')),
-        sql`(${follows.createdAt}, ${personColumn}) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`,
-      ),
-    )
-    .orderBy(desc(follows.createdAt), desc(personColumn))
-    .limit(sql.placeholder('rowLimit'))
-    .prepare(`list_${direction}`);
-
-  return async (viewerId, { cursor, limit }) => {
-    const [cursorTime, cursorId] = cursor
-      ? decodeCursor(cursor, timeCursorSchema)
-      : ['infinity', null];
-    const rows = await statement.execute({ viewerId, cursorTime, cursorId, rowLimit: limit + 1 });
-    return buildPage(rows, limit, ({ followedAt, id }) => [followedAt, id]);
-  };
+export async function listFollows(
+  db: Database,
+  viewerId: string,
+  query: FollowListQuery,
+): Promise<Page<Person>> {
+  const selectRows = query.direction === 'following' ? selectFollowees : selectFollowers;
+  const rows = await selectRows(db, { viewerId, ...getPageValues(query, NEWEST_FIRST) });
+  return buildPage(rows, query.limit, ({ followedAt, id }) => [followedAt, id]);
 }
 
 export async function followPerson(

@@ -4,10 +4,9 @@ import { and, eq, inArray, isNotNull, sql, type SQL, type SQLWrapper } from 'dri
 import { follows } from './tables';
 import { publicUserColumns, users } from '../account/tables';
 import type { Database } from '../db/connection';
+import { prepareQuery } from '../db/preparedQuery';
 import { createNotFoundError } from '../http/errors';
-import { canViewPerson } from '../visibility';
-
-type PersonColumns = typeof publicUserColumns & Record<'isFollowed' | 'isFollower', SQL<boolean>>;
+import { canViewPerson, VIEWER_ID } from '../visibility';
 
 /** The SQL form of `isOnboarded`. */
 export const hasFinishedProfile = and(
@@ -23,28 +22,31 @@ export function isFollow(
   return and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId));
 }
 
-/** Selects a `Person` from `users`. */
-export function getPersonColumns(viewerId: string | SQLWrapper): PersonColumns {
-  return {
-    ...publicUserColumns,
-    isFollowed: sql`exists (select from ${follows} where ${isFollow(viewerId, users.id)})`,
-    isFollower: sql`exists (select from ${follows} where ${isFollow(users.id, viewerId)})`,
-  };
-}
+/** Selects a `Person` from `users`, as `VIEWER_ID` sees them. */
+export const personColumns = {
+  ...publicUserColumns,
+  isFollowed: sql<boolean>`exists (select from ${follows} where ${isFollow(VIEWER_ID, users.id)})`,
+  isFollower: sql<boolean>`exists (select from ${follows} where ${isFollow(users.id, VIEWER_ID)})`,
+};
+
+const selectPersonProfile = prepareQuery('select_person_profile', (db) => {
+  const personId = sql.placeholder('personId');
+  return db
+    .select({
+      ...personColumns,
+      followerCount: db.$count(follows, eq(follows.followeeId, personId)),
+      followingCount: db.$count(follows, eq(follows.followerId, personId)),
+    })
+    .from(users)
+    .where(and(eq(users.id, personId), canViewPerson(VIEWER_ID, users.id)));
+});
 
 export async function getPersonProfile(
   db: Database,
   viewerId: string,
   personId: string,
 ): Promise<PersonProfile> {
-  const [profile] = await db
-    .select({
-      ...getPersonColumns(viewerId),
-      followerCount: db.$count(follows, eq(follows.followeeId, personId)),
-      followingCount: db.$count(follows, eq(follows.followerId, personId)),
-    })
-    .from(users)
-    .where(and(eq(users.id, personId), canViewPerson(viewerId, users.id)));
+  const [profile] = await selectPersonProfile(db, { viewerId, personId });
   if (!profile) throw createNotFoundError('person');
   return profile;
 }

@@ -11,24 +11,18 @@ import { publicUserSchema } from '@exerta/domain/schemas/publicUser';
 
 import type { ServerContext } from '../context';
 import { blockPerson, listBlockedPeople, unblockPerson } from './blocks';
-import { followPerson, prepareFollowList, unfollowPerson } from './follows';
+import { followPerson, listFollows, unfollowPerson } from './follows';
 import { getPersonProfile } from './queries';
-import { preparePeopleSearch } from './search';
+import { searchPeople } from './search';
 import { NO_CONTENT_RESPONSE, type App } from '../http/routes';
 
 const PERSON_PAGE_RESPONSE = { 200: createPageSchema(personSchema) };
 
 export function registerPeopleRoutes(app: App, { db, clock }: ServerContext): void {
-  const searchPeople = preparePeopleSearch(db);
-  const followReaders = {
-    following: prepareFollowList(db, 'following'),
-    followers: prepareFollowList(db, 'followers'),
-  };
-
   app.get(
     '/users',
     { schema: { querystring: peopleSearchQuerySchema, response: PERSON_PAGE_RESPONSE } },
-    ({ user, query }) => searchPeople(user.id, query),
+    ({ user, query }) => searchPeople(db, user.id, query),
   );
 
   app.get(
@@ -40,7 +34,7 @@ export function registerPeopleRoutes(app: App, { db, clock }: ServerContext): vo
   app.get(
     '/follows',
     { schema: { querystring: followListQuerySchema, response: PERSON_PAGE_RESPONSE } },
-    ({ user, query }) => followReaders[query.direction](user.id, query),
+    ({ user, query }) => listFollows(db, user.id, query),
   );
 
   app.post(

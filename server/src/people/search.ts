@@ -3,14 +3,13 @@ import type { PeopleSearchQuery, Person } from '@exerta/domain/schemas/people';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { getPersonColumns, hasFinishedProfile } from './queries';
+import { hasFinishedProfile, personColumns } from './queries';
 import { nameTerms } from './tables';
 import { users } from '../account/tables';
 import type { Database } from '../db/connection';
-import { buildPage, decodeCursor } from '../http/pagination';
-import { canViewPerson } from '../visibility';
-
-type SearchPeople = (viewerId: string, query: PeopleSearchQuery) => Promise<Page<Person>>;
+import { prepareQuery } from '../db/preparedQuery';
+import { buildPage, decodeCursor, ROW_LIMIT } from '../http/pagination';
+import { canViewPerson, VIEWER_ID } from '../visibility';
 
 // The sort key holds a name, which can exceed the length of a cursor.
 const offsetCursorSchema = z.int32().min(0);
@@ -18,8 +17,7 @@ const offsetCursorSchema = z.int32().min(0);
 const MAX_CODE_POINT = '\u{10FFFF}';
 
 /** Finds the names that have a term starting with the longest typed word and contain the others. */
-export function preparePeopleSearch(db: Database): SearchPeople {
-  const viewerIdParameter = sql.placeholder('viewerId');
+const selectMatchingPeople = prepareQuery('select_matching_people', (db) => {
   const typedWords = sql`regexp_split_to_table(normalize_search_text(${sql.placeholder('query')}), '\\s+') as word`;
   const prefix = sql`(select word from ${typedWords} where word <> '' order by length(word) desc limit 1)`;
   const term = sql`${nameTerms.term} collate "C"`;
@@ -35,8 +33,8 @@ export function preparePeopleSearch(db: Database): SearchPeople {
     where user_id = ${nameTerms.userId} and starts_with(term, ${prefix})
   )`;
 
-  const statement = db
-    .select(getPersonColumns(viewerIdParameter))
+  return db
+    .select(personColumns)
     .from(nameTerms)
     .innerJoin(users, eq(users.id, nameTerms.userId))
     .where(
@@ -45,18 +43,21 @@ export function preparePeopleSearch(db: Database): SearchPeople {
         containsAllWords,
         isFirstMatchingTerm,
         hasFinishedProfile,
-        ne(users.id, viewerIdParameter),
-        canViewPerson(viewerIdParameter, users.id),
+        ne(users.id, VIEWER_ID),
+        canViewPerson(VIEWER_ID, users.id),
       ),
     )
     .orderBy(term, nameTerms.searchName, nameTerms.userId)
-    .limit(sql.placeholder('rowLimit'))
-    .offset(sql.placeholder('offset'))
-    .prepare('search_people');
+    .limit(ROW_LIMIT)
+    .offset(sql.placeholder('offset'));
+});
 
-  return async (viewerId, { query, cursor, limit }) => {
-    const offset = cursor ? decodeCursor(cursor, offsetCursorSchema) : 0;
-    const rows = await statement.execute({ viewerId, query, offset, rowLimit: limit + 1 });
-    return buildPage(rows, limit, () => offset + limit);
-  };
+export async function searchPeople(
+  db: Database,
+  viewerId: string,
+  { query, cursor, limit }: PeopleSearchQuery,
+): Promise<Page<Person>> {
+  const offset = cursor ? decodeCursor(cursor, offsetCursorSchema) : 0;
+  const rows = await selectMatchingPeople(db, { viewerId, query, offset, rowLimit: limit + 1 });
+  return buildPage(rows, limit, () => offset + limit);
 }

@@ -5,21 +5,54 @@ import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { planGrants, plans } from './tables';
 import { users } from '../account/tables';
 import type { Database } from '../db/connection';
+import { prepareQuery, type PreparedQuery } from '../db/preparedQuery';
 import { createNotFoundError } from '../http/errors';
-import { buildPage, isOlderThanCursor } from '../http/pagination';
+import {
+  buildPage,
+  getPageValues,
+  isBelowCursor,
+  NEWEST_FIRST,
+  ROW_LIMIT,
+} from '../http/pagination';
+
+/** Prepares the query for the user's plans that match `condition`, most recently granted first. */
+function prepareOwnedPlans(
+  name: string,
+  condition: SQL,
+): PreparedQuery<Plan & { grantedAt: string }> {
+  return prepareQuery(name, (db) =>
+    db
+      .select({ ...getTableColumns(plans), grantedAt: planGrants.grantedAt })
+      .from(users)
+      .innerJoin(planGrants, eq(planGrants.email, users.email))
+      .innerJoin(plans, eq(plans.id, planGrants.planId))
+      .where(and(eq(users.id, sql.placeholder('userId')), condition))
+      .orderBy(desc(planGrants.grantedAt), desc(planGrants.planId))
+      .limit(ROW_LIMIT),
+  );
+}
+
+const selectPlans = prepareOwnedPlans(
+  'select_plans',
+  isBelowCursor(planGrants.grantedAt, planGrants.planId),
+);
+const selectPlan = prepareOwnedPlans('select_plan', eq(plans.id, sql.placeholder('planId')));
+const selectPlanWithSteps = prepareOwnedPlans(
+  'select_plan_with_steps',
+  sql`${plans.steps} @> ${sql.placeholder('steps')}`,
+);
 
 export async function listPlans(
   db: Database,
   userId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<Plan>> {
-  const isAfterCursor = isOlderThanCursor(planGrants.grantedAt, planGrants.planId, cursor);
-  const rows = await findOwnedPlans(db, userId, isAfterCursor, limit + 1);
-  return buildPage(rows, limit, (plan) => [plan.grantedAt, plan.id]);
+  const rows = await selectPlans(db, { userId, ...getPageValues(query, NEWEST_FIRST) });
+  return buildPage(rows, query.limit, (plan) => [plan.grantedAt, plan.id]);
 }
 
 export async function getPlan(db: Database, userId: string, planId: string): Promise<Plan> {
-  const [plan] = await findOwnedPlans(db, userId, eq(plans.id, planId), 1);
+  const [plan] = await selectPlan(db, { userId, planId, rowLimit: 1 });
   if (!plan) throw createNotFoundError('plan');
   return plan;
 }
@@ -31,24 +64,7 @@ export async function resolvePlanStepId(
   planStepId: string | null,
 ): Promise<string | null> {
   if (planStepId === null) return null;
-  const hasStep = sql`${plans.steps} @> ${JSON.stringify([{ id: planStepId }])}`;
-  const [plan] = await findOwnedPlans(db, userId, hasStep, 1);
+  const steps = JSON.stringify([{ id: planStepId }]);
+  const [plan] = await selectPlanWithSteps(db, { userId, steps, rowLimit: 1 });
   return plan ? planStepId : null;
-}
-
-/** Returns the user's plans that match `condition`, most recently granted first. */
-function findOwnedPlans(
-  db: Database,
-  userId: string,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<(Plan & { grantedAt: string })[]> {
-  return db
-    .select({ ...getTableColumns(plans), grantedAt: planGrants.grantedAt })
-    .from(users)
-    .innerJoin(planGrants, eq(planGrants.email, users.email))
-    .innerJoin(plans, eq(plans.id, planGrants.planId))
-    .where(and(eq(users.id, userId), condition))
-    .orderBy(desc(planGrants.grantedAt), desc(planGrants.planId))
-    .limit(limit);
 }

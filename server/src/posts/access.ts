@@ -1,18 +1,26 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { posts } from './tables';
 import { lockUser } from '../account/queries';
 import type { Database } from '../db/connection';
+import { prepareQuery } from '../db/preparedQuery';
 import { createNotFoundError } from '../http/errors';
-import { canViewContent } from '../visibility';
+import { canViewContent, VIEWER_ID } from '../visibility';
+
+const selectVisiblePostId = prepareQuery('select_visible_post_id', (db) =>
+  db
+    .select({ id: posts.id })
+    .from(posts)
+    .where(isVisiblePost(VIEWER_ID, sql.placeholder('postId'))),
+);
 
 export async function assertPostVisible(
   db: Database,
   viewerId: string,
   postId: string,
 ): Promise<void> {
-  const postCount = await db.$count(posts, isVisiblePost(viewerId, postId));
-  if (postCount === 0) throw createNotFoundError('post');
+  const [post] = await selectVisiblePostId(db, { viewerId, postId });
+  if (!post) throw createNotFoundError('post');
 }
 
 /**
@@ -33,6 +41,9 @@ export async function lockVisiblePost(
   if (!post) throw createNotFoundError('post');
 }
 
-function isVisiblePost(viewerId: string, postId: string): SQL | undefined {
+function isVisiblePost(
+  viewerId: string | SQLWrapper,
+  postId: string | SQLWrapper,
+): SQL | undefined {
   return and(eq(posts.id, postId), canViewContent(viewerId, posts.userId));
 }

@@ -1,27 +1,52 @@
 import { formatInstant } from '@exerta/domain/clock';
 import type { Comment, NewComment } from '@exerta/domain/schemas/comment';
 import type { Page, PageQuery } from '@exerta/domain/schemas/common';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { assertPostVisible, lockVisiblePost } from './access';
 import { comments } from './tables';
 import { publicUserColumns, users } from '../account/tables';
 import type { Database } from '../db/connection';
+import { prepareQuery, type PreparedQuery } from '../db/preparedQuery';
 import { createIdConflictError, createNotFoundError } from '../http/errors';
-import { buildPage, decodeCursor, timeCursorSchema } from '../http/pagination';
-import { canViewPerson } from '../visibility';
+import { buildPage, CURSOR_KEY, getPageValues, OLDEST_FIRST, ROW_LIMIT } from '../http/pagination';
+import { canViewPerson, VIEWER_ID } from '../visibility';
+
+function prepareComments(name: string, condition: SQL | undefined): PreparedQuery<Comment> {
+  return prepareQuery(name, (db) =>
+    db
+      .select({ ...getTableColumns(comments), author: publicUserColumns })
+      .from(comments)
+      .innerJoin(users, eq(users.id, comments.userId))
+      .where(condition)
+      .orderBy(comments.createdAt, comments.id)
+      .limit(ROW_LIMIT),
+  );
+}
+
+const selectComment = prepareComments('select_comment', eq(comments.id, sql.placeholder('id')));
+const selectComments = prepareComments(
+  'select_comments',
+  and(
+    isVisibleComment(VIEWER_ID, sql.placeholder('postId')),
+    sql`(${comments.createdAt}, ${comments.id}) > ${CURSOR_KEY}`,
+  ),
+);
 
 /** Lists the oldest comment first, as a conversation reads. */
 export async function listComments(
   db: Database,
   viewerId: string,
   postId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<Comment>> {
   await assertPostVisible(db, viewerId, postId);
-  const condition = and(isVisibleComment(viewerId, postId), isNewerThanCursor(cursor));
-  const rows = await selectComments(db, condition, limit + 1);
-  return buildPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+  const rows = await selectComments(db, {
+    viewerId,
+    postId,
+    ...getPageValues(query, OLDEST_FIRST),
+  });
+  return buildPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
 /** Stores the comment once. Repeating it returns the stored comment with `isNew` false. */
@@ -37,7 +62,7 @@ export function createComment(
       .insert(comments)
       .values({ id, postId, userId, text, createdAt: formatInstant(now) })
       .onConflictDoNothing();
-    const [comment] = await selectComments(transaction, eq(comments.id, id), 1);
+    const [comment] = await selectComment(transaction, { id, rowLimit: 1 });
     if (comment?.userId !== userId) throw createIdConflictError();
     return { comment, isNew: rowCount === 1 };
   });
@@ -56,26 +81,9 @@ export async function deleteComment(
 }
 
 /** Matches the comments that the viewer sees under a visible post. */
-export function isVisibleComment(viewerId: string, postId: string): SQL | undefined {
+export function isVisibleComment(
+  viewerId: string | SQLWrapper,
+  postId: string | SQLWrapper,
+): SQL | undefined {
   return and(eq(comments.postId, postId), canViewPerson(viewerId, comments.userId));
-}
-
-function isNewerThanCursor(cursor: string | undefined): SQL | undefined {
-  if (!cursor) return undefined;
-  const [time, id] = decodeCursor(cursor, timeCursorSchema);
-  return sql`(${comments.createdAt}, ${comments.id}) > (${time}, ${id})`;
-}
-
-function selectComments(
-  db: Database,
-  condition: SQL | undefined,
-  rowLimit: number,
-): Promise<Comment[]> {
-  return db
-    .select({ ...getTableColumns(comments), author: publicUserColumns })
-    .from(comments)
-    .innerJoin(users, eq(users.id, comments.userId))
-    .where(condition)
-    .orderBy(comments.createdAt, comments.id)
-    .limit(rowLimit);
 }

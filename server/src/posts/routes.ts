@@ -6,7 +6,7 @@ import { createComment, deleteComment, listComments } from './comments';
 import { createPost } from './createPost';
 import { deletePost } from './deletion';
 import { setLike } from './likes';
-import { createPostReader } from './postReader';
+import { getPost, listPosts } from './postReader';
 import type { ServerContext } from '../context';
 import { NO_CONTENT_RESPONSE, type App } from '../http/routes';
 
@@ -14,14 +14,13 @@ const NO_CONTENT_OPTIONS = { schema: { params: idParamsSchema, response: NO_CONT
 
 export function registerPostRoutes(app: App, context: ServerContext): void {
   const { db, clock } = context;
-  const { getPost, listPosts } = createPostReader(context);
 
   app.get(
     '/posts',
     {
       schema: { querystring: postListQuerySchema, response: { 200: createPageSchema(postSchema) } },
     },
-    ({ user, query }) => listPosts(user.id, query),
+    ({ user, query }) => listPosts(context, user.id, query),
   );
 
   app.post(
@@ -29,14 +28,14 @@ export function registerPostRoutes(app: App, context: ServerContext): void {
     { schema: { body: newPostSchema, response: { 200: postSchema, 201: postSchema } } },
     async ({ user, body }, reply) => {
       const { isNew } = await createPost(db, user.id, body, clock.now());
-      return reply.status(isNew ? 201 : 200).send(await getPost(user.id, body.id));
+      return reply.status(isNew ? 201 : 200).send(await getPost(context, user.id, body.id));
     },
   );
 
   app.get(
     '/posts/:id',
     { schema: { params: idParamsSchema, response: { 200: postSchema } } },
-    ({ user, params }) => getPost(user.id, params.id),
+    ({ user, params }) => getPost(context, user.id, params.id),
   );
 
   app.delete('/posts/:id', NO_CONTENT_OPTIONS, async ({ user, params }, reply) => {

@@ -27,11 +27,9 @@ export const sharedWorkoutColumns = {
   effortSec: workouts.effortSec,
   zoneSec: workouts.zoneSec,
 };
+export type SharedWorkoutRow = Pick<WorkoutRow, keyof typeof sharedWorkoutColumns>;
 
-export function convertSharedWorkoutRow({
-  effortSec,
-  ...fields
-}: Pick<WorkoutRow, keyof typeof sharedWorkoutColumns>): SharedWorkout {
+export function convertSharedWorkoutRow({ effortSec, ...fields }: SharedWorkoutRow): SharedWorkout {
   return { ...fields, effortPoints: calculateEffortPoints(effortSec) };
 }
 

@@ -6,11 +6,14 @@ import { and, desc, eq, gte, lt, max, sql, type SQL } from 'drizzle-orm';
 
 import { dailyTotals, workouts } from './tables';
 import type { Database } from '../db/connection';
+import { prepareQuery } from '../db/preparedQuery';
 
 const streakDayColumns = {
   localDate: dailyTotals.localDate,
   streakLength: dailyTotals.streakLength,
 };
+
+const belongsToUser = eq(dailyTotals.userId, sql.placeholder('userId'));
 
 /** Recalculates the totals of `localDate` from its workouts, and the streaks that it affects. */
 export async function refreshDailyTotals(
@@ -38,21 +41,25 @@ export async function refreshDailyTotals(
   await refreshStreakLengths(transaction, userId, localDate);
 }
 
+const selectStreak = prepareQuery('select_streak', (db) => {
+  const bestLengthQuery = db
+    .select({ best: max(dailyTotals.streakLength) })
+    .from(dailyTotals)
+    .where(belongsToUser);
+  return db
+    .select({ ...streakDayColumns, best: sql<number>`${bestLengthQuery}` })
+    .from(dailyTotals)
+    .where(belongsToUser)
+    .orderBy(desc(dailyTotals.localDate))
+    .limit(1);
+});
+
 export async function getStreak(
   db: Database,
   userId: string,
   today: LocalDate,
 ): Promise<User['streak']> {
-  const bestLengthQuery = db
-    .select({ best: max(dailyTotals.streakLength) })
-    .from(dailyTotals)
-    .where(eq(dailyTotals.userId, userId));
-  const [lastDay] = await db
-    .select({ ...streakDayColumns, best: sql<number>`${bestLengthQuery}` })
-    .from(dailyTotals)
-    .where(eq(dailyTotals.userId, userId))
-    .orderBy(desc(dailyTotals.localDate))
-    .limit(1);
+  const [lastDay] = await selectStreak(db, { userId });
   if (!lastDay) return { current: 0, best: 0, lastDay: null };
   return {
     current: getCurrentStreak(lastDay, today),
@@ -61,18 +68,22 @@ export async function getStreak(
   };
 }
 
+const selectPrecedingDay = prepareQuery('select_preceding_day', (db) =>
+  db
+    .select(streakDayColumns)
+    .from(dailyTotals)
+    .where(and(belongsToUser, lt(dailyTotals.localDate, sql.placeholder('localDate'))))
+    .orderBy(desc(dailyTotals.localDate))
+    .limit(1),
+);
+
 /** Returns the last date with a workout before `localDate`. */
 export async function findPrecedingDay(
   db: Database,
   userId: string,
   localDate: LocalDate,
 ): Promise<StreakDay | null> {
-  const [day] = await db
-    .select(streakDayColumns)
-    .from(dailyTotals)
-    .where(and(eq(dailyTotals.userId, userId), lt(dailyTotals.localDate, localDate)))
-    .orderBy(desc(dailyTotals.localDate))
-    .limit(1);
+  const [day] = await selectPrecedingDay(db, { userId, localDate });
   return day ?? null;
 }
 

@@ -2,6 +2,7 @@ import type { Workout, WorkoutUpdate } from '@exerta/domain/schemas/workout';
 import type { WorkoutUpload } from '@exerta/domain/schemas/workoutUpload';
 import { deriveWorkout } from '@exerta/domain/workout/deriveWorkout';
 import { endsInFuture, FUTURE_WORKOUT_MESSAGE } from '@exerta/domain/workout/timeline';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import { lockUser } from '../account/queries';
 import { updateBadgesForWorkout } from '../badges/workoutChange';
@@ -13,7 +14,7 @@ import { resolvePlanStepId } from '../plans/queries';
 import { deleteWorkoutPosts } from '../posts/deletion';
 import { assertTimeZone, getLocalDate, getLocalHour } from '../timeZone';
 import { refreshDailyTotals } from './dailyTotals';
-import { convertWorkoutRow, findOwnWorkout, getOwnWorkout, isOwnWorkout } from './queries';
+import { convertWorkoutRow, findOwnWorkout, getOwnWorkout } from './queries';
 import { workouts, workoutTimelines } from './tables';
 import { compressTimeline, getTimeline } from './timelines';
 import type { WorkoutChange } from './workoutChange';
@@ -82,6 +83,10 @@ export async function deleteWorkout(
     await transaction.delete(workouts).where(isOwnWorkout(userId, workoutId));
     await updateDerivedData(transaction, { kind: 'deleted', workout, timeline, now });
   });
+}
+
+function isOwnWorkout(userId: string, workoutId: string): SQL | undefined {
+  return and(eq(workouts.id, workoutId), eq(workouts.userId, userId));
 }
 
 // Badges read streaks and challenge entries, so the order matters.

@@ -2,28 +2,40 @@ import { calculateEffortPoints } from '@exerta/domain/effort';
 import { addDays, getWeekStart, type LocalDate } from '@exerta/domain/localDate';
 import type { Page } from '@exerta/domain/schemas/common';
 import type { RecentActivity, Workout, WorkoutListQuery } from '@exerta/domain/schemas/workout';
-import { and, desc, eq, gte, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 
 import { findPrecedingDay } from './dailyTotals';
 import { workouts, type WorkoutRow } from './tables';
 import type { Database } from '../db/connection';
+import { prepareQuery, type PreparedQuery } from '../db/preparedQuery';
 import { createNotFoundError } from '../http/errors';
-import { buildPage, isOlderThanCursor } from '../http/pagination';
+import {
+  buildPage,
+  getPageValues,
+  isBelowCursor,
+  NEWEST_FIRST,
+  ROW_LIMIT,
+} from '../http/pagination';
+
+const belongsToUser = eq(workouts.userId, sql.placeholder('userId'));
 
 export function convertWorkoutRow(row: WorkoutRow): Workout {
   return { ...row, status: 'saved', effortPoints: calculateEffortPoints(row.effortSec) };
 }
 
-export function isOwnWorkout(userId: string, workoutId: string): SQL | undefined {
-  return and(eq(workouts.id, workoutId), eq(workouts.userId, userId));
-}
+const selectOwnWorkout = prepareQuery('select_own_workout', (db) =>
+  db
+    .select()
+    .from(workouts)
+    .where(and(eq(workouts.id, sql.placeholder('workoutId')), belongsToUser)),
+);
 
 export async function findOwnWorkout(
   db: Database,
   userId: string,
   workoutId: string,
 ): Promise<Workout | null> {
-  const [row] = await db.select().from(workouts).where(isOwnWorkout(userId, workoutId));
+  const [row] = await selectOwnWorkout(db, { userId, workoutId });
   return row ? convertWorkoutRow(row) : null;
 }
 
@@ -37,27 +49,59 @@ export async function getOwnWorkout(
   return workout;
 }
 
+function prepareWorkoutPage(name: string, filter?: SQL): PreparedQuery<WorkoutRow> {
+  return prepareQuery(name, (db) =>
+    db
+      .select()
+      .from(workouts)
+      .where(and(belongsToUser, filter, isBelowCursor(workouts.startedAt, workouts.id)))
+      .orderBy(desc(workouts.startedAt), desc(workouts.id))
+      .limit(ROW_LIMIT),
+  );
+}
+
+// Each filter has its own statement, because each reads a different index.
+const selectWorkouts = prepareWorkoutPage('select_workouts');
+const selectWorkoutsOfType = prepareWorkoutPage(
+  'select_workouts_of_type',
+  eq(workouts.type, sql.placeholder('type')),
+);
+const selectWorkoutsInDateRange = prepareWorkoutPage(
+  'select_workouts_in_date_range',
+  sql`${workouts.type} = coalesce(${sql.placeholder('type')}, ${workouts.type})
+    and ${workouts.localDate} >= coalesce(${sql.placeholder('startDate')}, date '-infinity')
+    and ${workouts.localDate} <= coalesce(${sql.placeholder('endDate')}, date 'infinity')`,
+);
+
+function getListQuery({ type, startDate, endDate }: WorkoutListQuery): PreparedQuery<WorkoutRow> {
+  if (startDate || endDate) return selectWorkoutsInDateRange;
+  return type ? selectWorkoutsOfType : selectWorkouts;
+}
+
 export async function listWorkouts(
   db: Database,
   userId: string,
-  { type, startDate, endDate, cursor, limit }: WorkoutListQuery,
+  query: WorkoutListQuery,
 ): Promise<Page<Workout>> {
-  const rows = await db
-    .select()
-    .from(workouts)
-    .where(
-      and(
-        eq(workouts.userId, userId),
-        type ? eq(workouts.type, type) : undefined,
-        startDate ? gte(workouts.localDate, startDate) : undefined,
-        endDate ? lte(workouts.localDate, endDate) : undefined,
-        isOlderThanCursor(workouts.startedAt, workouts.id, cursor),
-      ),
-    )
-    .orderBy(desc(workouts.startedAt), desc(workouts.id))
-    .limit(limit + 1);
+  const { type, startDate, endDate, limit } = query;
+  const selectRows = getListQuery(query);
+  const rows = await selectRows(db, {
+    userId,
+    type,
+    startDate,
+    endDate,
+    ...getPageValues(query, NEWEST_FIRST),
+  });
   return buildPage(rows.map(convertWorkoutRow), limit, ({ startedAt, id }) => [startedAt, id]);
 }
+
+const selectRecentWorkouts = prepareQuery('select_recent_workouts', (db) =>
+  db
+    .select()
+    .from(workouts)
+    .where(and(belongsToUser, gte(workouts.localDate, sql.placeholder('startDate'))))
+    .orderBy(desc(workouts.startedAt), desc(workouts.id)),
+);
 
 export async function getRecentActivity(
   db: Database,
@@ -66,11 +110,7 @@ export async function getRecentActivity(
 ): Promise<RecentActivity> {
   const startDate = addDays(getWeekStart(today), -7);
   const [rows, precedingDay] = await Promise.all([
-    db
-      .select()
-      .from(workouts)
-      .where(and(eq(workouts.userId, userId), gte(workouts.localDate, startDate)))
-      .orderBy(desc(workouts.startedAt), desc(workouts.id)),
+    selectRecentWorkouts(db, { userId, startDate }),
     findPrecedingDay(db, userId, startDate),
   ]);
   return { startDate, workouts: rows.map(convertWorkoutRow), precedingDay };

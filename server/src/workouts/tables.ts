@@ -85,6 +85,8 @@ export const dailyTotals = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.localDate] }),
     index().on(table.userId, table.streakLength),
+    // The global leaderboard reads a date in score order; the friends leaderboard looks up users.
     index().on(table.localDate, table.leaderboardScore, table.userId),
+    index().on(table.localDate, table.userId, table.leaderboardScore),
   ],
 );

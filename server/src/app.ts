@@ -3,7 +3,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { fastify } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { registerAccountRoutes } from './account/routes';
 import { registerAccountDeletionPage } from './accountDeletionPage';
@@ -17,6 +17,7 @@ import { ApiError, createNotFoundError } from './http/errors';
 import { registerJsonParser } from './http/jsonParser';
 import { registerOpenApi } from './http/openApi';
 import type { App } from './http/routes';
+import { compileSerializer } from './http/serialization';
 import { registerSystemRoutes } from './http/systemRoutes';
 import { compileValidator } from './http/validation';
 import { registerInsightRoutes } from './insights/routes';
@@ -43,7 +44,7 @@ export async function createApp(context: ServerContext): Promise<App> {
 
   registerJsonParser(app);
   app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw createNotFoundError('page');

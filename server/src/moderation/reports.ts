@@ -7,8 +7,15 @@ import { reports } from './tables';
 import { publicUserColumns, users } from '../account/tables';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/connection';
+import { prepareQuery } from '../db/preparedQuery';
 import { createNotFoundError } from '../http/errors';
-import { buildPage, isOlderThanCursor } from '../http/pagination';
+import {
+  buildPage,
+  getPageValues,
+  isBelowCursor,
+  NEWEST_FIRST,
+  ROW_LIMIT,
+} from '../http/pagination';
 import { buildPhotoUrl } from '../media/photos';
 import { lockVisiblePost } from '../posts/access';
 import { isVisibleComment } from '../posts/comments';
@@ -38,11 +45,8 @@ export function createReport(
   });
 }
 
-export async function listReports(
-  { db, config }: ServerContext,
-  { cursor, limit }: PageQuery,
-): Promise<Page<ContentReport>> {
-  const rows = await db
+const selectReports = prepareQuery('select_reports', (db) =>
+  db
     .select({
       ...getTableColumns(reports),
       author: publicUserColumns,
@@ -53,9 +57,16 @@ export async function listReports(
     .innerJoin(posts, eq(posts.id, reports.postId))
     .leftJoin(comments, eq(comments.id, reports.commentId))
     .innerJoin(users, eq(users.id, sql`coalesce(${comments.userId}, ${posts.userId})`))
-    .where(isOlderThanCursor(reports.createdAt, reports.id, cursor))
+    .where(isBelowCursor(reports.createdAt, reports.id))
     .orderBy(desc(reports.createdAt), desc(reports.id))
-    .limit(limit + 1);
+    .limit(ROW_LIMIT),
+);
+
+export async function listReports(
+  { db, config }: ServerContext,
+  query: PageQuery,
+): Promise<Page<ContentReport>> {
+  const rows = await selectReports(db, getPageValues(query, NEWEST_FIRST));
   const items = rows.map(({ photoFileNames, ...report }) => ({
     ...report,
     photoUrls:
@@ -63,7 +74,7 @@ export async function listReports(
         ? photoFileNames.map((fileName) => buildPhotoUrl(config, fileName))
         : [],
   }));
-  return buildPage(items, limit, ({ createdAt, id }) => [createdAt, id]);
+  return buildPage(items, query.limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
 export async function dismissReport(db: Database, reportId: string): Promise<void> {

@@ -194,8 +194,3 @@ export async function listChallenges(
   ]);
   return { items: items.map((row) => convertChallengeRow(row, viewer.timeZone)), nextCursor };
 }
-
-export function prepareChallengeList(db: Database) {
-  return (viewer: Viewer, query: ChallengeListQuery, now: number): Promise<Page<Challenge>> =>
-    listChallenges(db, viewer, query, now);
-}

@@ -63,13 +63,3 @@ export function decodeCursor<SortKey>(cursor: string, schema: z.ZodType<SortKey>
 function encodeCursor(sortKey: unknown): string {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
-
-export function isOlderThanCursor(
-  timeColumn: SQLWrapper,
-  idColumn: SQLWrapper,
-  cursor: string | undefined,
-): SQL | undefined {
-  if (!cursor) return undefined;
-  const [time, id] = decodeCursor(cursor, timeCursorSchema);
-  return sql`(${timeColumn}, ${idColumn}) < (${time}, ${id})`;
-}

@@ -90,39 +90,6 @@ function prepareChallengePage(
   listName: string,
   joinedCondition: SQL | undefined,
   availableCondition: SQL | undefined,
-<<<<<<< Updated upstream
-): ListStatement {
-  const { challengeId, userId, endsAt } = challengeEntries;
-  const joinedQuery = db
-    .select({ ...viewColumns, ...selectSortKey(endsAt) })
-    .from(challenges)
-    .leftJoin(challengeEntries, isViewerEntry)
-    .leftJoin(users, isVisibleCreator)
-    .where(and(isNotNull(userId), joinedCondition, isAfterCursor(endsAt, challengeId)))
-    .orderBy(desc(endsAt), desc(challengeId))
-    .limit(ROW_LIMIT);
-  const recentlyJoinedIds = db
-    .select({ challengeId })
-    .from(challengeEntries)
-    .where(and(eq(userId, VIEWER_ID), gt(endsAt, sql.placeholder('minEntryEndsAt'))));
-  const availableQuery = db
-    .select({ ...viewColumns, ...selectSortKey(challenges.endsAt) })
-    .from(challenges)
-    // Yields null entry columns, since both halves must select the same columns.
-    .leftJoin(challengeEntries, sql`false`)
-    .leftJoin(users, isVisibleCreator)
-    .where(
-      and(
-        availableCondition,
-        notInArray(challenges.id, recentlyJoinedIds),
-        isAfterCursor(challenges.endsAt, challenges.id),
-      ),
-    );
-  return unionAll(joinedQuery, availableQuery)
-    .orderBy(sql`sort_time desc, sort_id desc`)
-    .limit(ROW_LIMIT)
-    .prepare(`list_${listName}_challenges`);
-=======
 ): PreparedQuery<ChallengeViewRow> {
   return prepareQuery(`select_${listName}_challenges`, (db) => {
     const { challengeId, userId, endsAt } = challengeEntries;
@@ -141,6 +108,7 @@ function prepareChallengePage(
     const availableQuery = db
       .select({ ...viewColumns, ...selectSortKey(challenges.endsAt) })
       .from(challenges)
+      // Yields null entry columns, since both halves must select the same columns.
       .leftJoin(challengeEntries, sql`false`)
       .leftJoin(users, isVisibleCreator)
       .where(
@@ -154,7 +122,6 @@ function prepareChallengePage(
       .orderBy(sql`sort_time desc, sort_id desc`)
       .limit(ROW_LIMIT);
   });
->>>>>>> Stashed changes
 }
 
 function selectSortKey(timeColumn: Column): Record<'sortTime' | 'sortId', SQL.Aliased> {

@@ -46,7 +46,13 @@ it('refuses 1 MB of gzip that inflates to 1 GB', async () => {
 it('refuses 5 million empty samples without parsing them', async () => {
   const response = await uploadGzip(gzipSync(`{"samples":[${'{},'.repeat(5_000_000)}{}]}`));
 
-  expectRefusal(response, 413, 'This is too large to send. The limit is 1,100,000 values.');
+  expectRefusal(response, 413, 'This is too large to send. The limit is 200,000 objects.');
+});
+
+it('refuses a million numbers without parsing them', async () => {
+  const response = await user.post('/workouts', { samples: Array(1_000_000).fill(0) });
+
+  expectRefusal(response, 413, 'This is too large to send. The limit is 900,000 values.');
 });
 
 it('stops validating samples at the first invalid one', async () => {

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 import {
   createDatabase,
@@ -17,6 +18,7 @@ const API_PORT = 3000;
 const EXPO_PORT = 8081;
 
 async function main(): Promise<void> {
+  const { values: options } = parseArgs({ options: { 'api-only': { type: 'boolean' } } });
   const databaseUrl = getDevelopmentDatabaseUrl();
   if (!(await hasDatabase(databaseUrl))) await createDatabase(databaseUrl);
 
@@ -30,16 +32,26 @@ async function main(): Promise<void> {
   });
   await seedDatabase(server.context, Intl.DateTimeFormat().resolvedOptions().timeZone);
   await server.app.listen({ host: '0.0.0.0', port: API_PORT });
-  printInstructions(lanAddress);
+  const apiUrl = server.context.config.PUBLIC_URL;
+  printTestLogins();
+  console.log(`API               ${apiUrl}`);
 
+  // A development build starts its own bundler, and two bundlers would share NativeWind's cache.
+  if (options['api-only']) return;
+  await runExpo(lanAddress, apiUrl);
+  await server.close();
+}
+
+async function runExpo(lanAddress: string, apiUrl: string): Promise<void> {
+  console.log(`Browser preview   http://localhost:${EXPO_PORT}`);
+  console.log(`Phone (Expo Go)   exp://${lanAddress}:${EXPO_PORT}\n`);
   const expo = spawnExpo(['start', '--go', '--port', String(EXPO_PORT)], {
-    API_BASE_URL: server.context.config.PUBLIC_URL,
+    API_BASE_URL: apiUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
   });
   process.once('SIGINT', () => expo.kill());
   process.once('SIGTERM', () => expo.kill());
   await once(expo, 'exit');
-  await server.close();
 }
 
 /** `DEV_HOST` selects the address on a machine with several networks. */
@@ -49,22 +61,11 @@ function getLanAddress(): string {
   return process.env.DEV_HOST ?? lanAddress?.address ?? 'localhost';
 }
 
-function printInstructions(lanAddress: string): void {
-  const logins = Object.values(TEST_LOGINS).map(
+function printTestLogins(): void {
+  const lines = Object.values(TEST_LOGINS).map(
     ({ email, description }) => `  ${email.padEnd(20)}${description}`,
   );
-  console.log(
-    [
-      '',
-      `Browser preview   http://localhost:${EXPO_PORT}`,
-      `Phone (Expo Go)   exp://${lanAddress}:${EXPO_PORT}`,
-      `API               http://${lanAddress}:${API_PORT}`,
-      '',
-      `Test logins, with the password ${TEST_PASSWORD}:`,
-      ...logins,
-      '',
-    ].join('\n'),
-  );
+  console.log(`\nTest logins, with the password ${TEST_PASSWORD}:\n${lines.join('\n')}\n`);
 }
 
 main().catch((error: Error) => {

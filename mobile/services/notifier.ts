@@ -2,8 +2,8 @@ import type { PushData } from '@exerta/domain/schemas/push';
 
 import type { Unsubscribe } from './subscription';
 
-/** Only the phone's settings can lift `blocked`. */
-export type PushPermission = 'granted' | 'requestable' | 'blocked';
+/** Only the phone's settings can change `denied`. */
+export type PushPermission = 'granted' | 'undetermined' | 'denied';
 
 export type PushListener = (data: PushData) => void;
 
@@ -18,7 +18,4 @@ export interface Notifier {
 
   /** Calls `listener` once for each tapped push, starting with one that launched the app. */
   onTap(listener: PushListener): Unsubscribe;
-
-  /** Opens the page of the phone's settings where the user changes the permission. */
-  openSettings(): Promise<void>;
 }

@@ -2,7 +2,6 @@ import { SECOND_MS } from '@exerta/domain/clock';
 import type { Notifier, PushListener } from '@exerta/mobile/services/notifier';
 import type { SentPush } from '@exerta/server/test/InMemoryPushSender';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 
@@ -18,7 +17,7 @@ export const bannerStore = createStore<{ push: SentPush | null }>(() => ({ push:
 
 export const simulatedNotifier: Notifier = {
   async getPermission() {
-    return (await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) ? 'granted' : 'requestable';
+    return (await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) ? 'granted' : 'undetermined';
   },
 
   async register() {
@@ -51,12 +50,6 @@ export const simulatedNotifier: Notifier = {
   onTap(listener) {
     tapListeners.add(listener);
     return () => tapListeners.delete(listener);
-  },
-
-  /** Acts as a user who turns notifications off in the phone's settings and returns to the app. */
-  async openSettings() {
-    await AsyncStorage.removeItem(TOKEN_STORAGE_KEY);
-    focusManager.onFocus();
   },
 };
 

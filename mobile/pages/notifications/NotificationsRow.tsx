@@ -8,7 +8,7 @@ import type { PushPermission } from '@/services/notifier';
 
 /** Asks for permission while the app may, and otherwise opens the phone's settings. */
 export function NotificationsRow(): ReactNode {
-  const { notifier } = useServices();
+  const { openSystemSettings } = useServices().recording;
   const { pushToken } = useUser();
   const permission = usePushPermission();
   const { mutate: requestPermission } = useRequestPushPermission();
@@ -18,7 +18,7 @@ export function NotificationsRow(): ReactNode {
       iconColor="zone1Text"
       title="Notifications"
       subtitle={permission && describePermission(permission, pushToken !== null)}
-      onPress={permission === 'requestable' ? requestPermission : () => notifier.openSettings()}
+      onPress={permission === 'undetermined' ? requestPermission : () => openSystemSettings('app')}
     />
   );
 }
@@ -27,9 +27,9 @@ function describePermission(permission: PushPermission, hasToken: boolean): stri
   switch (permission) {
     case 'granted':
       return hasToken ? 'On for weekly reports and nudges' : 'Allowed, but not connected yet';
-    case 'requestable':
+    case 'undetermined':
       return 'Off. Tap to turn on.';
-    case 'blocked':
+    case 'denied':
       return 'Off in your phone’s settings';
   }
 }

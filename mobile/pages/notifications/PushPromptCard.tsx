@@ -7,12 +7,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { usePushPermission, useRequestPushPermission } from '@/hooks/usePush';
 import { useSettings } from '@/hooks/useSettings';
 
-/** Gives the reason for notifications before the system asks. Either answer removes it for good. */
+/** Gives the reason for notifications before the system asks. Either answer removes it permanently. */
 export function PushPromptCard(): ReactNode {
   const { settings, updateSettings } = useSettings();
   const permission = usePushPermission();
   const { mutate: requestPermission } = useRequestPushPermission();
-  if (settings.hasSeenPushPrompt || permission !== 'requestable') return null;
+  if (settings.hasSeenPushPrompt || permission !== 'undetermined') return null;
 
   function dismissCard(): void {
     void updateSettings({ hasSeenPushPrompt: true });

@@ -1,9 +1,10 @@
 import { buildUser, buildWorkout } from '@exerta/domain/test/builders';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/stack';
 import { fakeApi, stubRecentWorkouts } from '@/test/fakeApi';
 import { createFakeServices } from '@/test/fakeServices';
+import { pressButton } from '@/test/interactions';
 import { advanceTimers, renderApp, renderScreen, restartApp } from '@/test/renderApp';
 
 function createServices(notifierState) {
@@ -16,12 +17,6 @@ function listUserUpdates() {
   return fakeApi.history.patch.map((request) => JSON.parse(request.data));
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTimers();
-  await advanceTimers();
-}
-
 beforeEach(() => {
   const user = buildUser({ timeZone: process.env.TZ });
   fakeApi.onPatch('/me').reply(({ data }) => [200, { ...user, ...JSON.parse(data) }]);
@@ -31,14 +26,16 @@ it('does not ask for permission before the first workout', async () => {
   const { notifier } = await renderApp();
 
   expect(screen.queryByRole('button', { name: 'Notify me' })).not.toBeOnTheScreen();
-  expect(notifier.permission).toBe('requestable');
+  expect(notifier.permission).toBe('undetermined');
 });
 
 it('sends the token once the user accepts the card on Home', async () => {
   stubRecentWorkouts([buildWorkout()]);
   await renderApp();
+  await screen.findByText('Notify me');
 
   await pressButton('Notify me');
+  await advanceTimers();
 
   expect(listUserUpdates()).toEqual([{ pushToken: 'ios:a1b2' }]);
 });
@@ -46,6 +43,7 @@ it('sends the token once the user accepts the card on Home', async () => {
 it('does not show a dismissed card after a restart', async () => {
   stubRecentWorkouts([buildWorkout()]);
   await renderApp();
+  await screen.findByText('Not now');
   await pressButton('Not now');
 
   await restartApp();
@@ -71,13 +69,13 @@ it('turns notifications on from Settings', async () => {
   expect(await screen.findByText('On for weekly reports and nudges')).toBeOnTheScreen();
 });
 
-it('opens the phone’s settings when the permission is blocked', async () => {
-  const services = createServices({ permission: 'blocked' });
+it('opens the phone’s settings when the permission is denied', async () => {
+  const services = createServices({ permission: 'denied' });
   await renderScreen('Settings', undefined, { services });
 
   await pressButton(/^Notifications/);
 
-  expect(services.notifier.openSettings).toHaveBeenCalledTimes(1);
+  expect(services.recording.openedSettingsPages).toEqual(['app']);
 });
 
 it('opens the report whose push launched the app', async () => {

@@ -38,8 +38,8 @@ beforeEach(() => {
 
 it.each([
   ['granted', { granted: true, canAskAgain: true }],
-  ['requestable', { granted: false, canAskAgain: true }],
-  ['blocked', { granted: false, canAskAgain: false }],
+  ['undetermined', { granted: false, canAskAgain: true }],
+  ['denied', { granted: false, canAskAgain: false }],
 ])('reports the permission as %s', async (expectedPermission, response) => {
   library.getPermissionsAsync.mockResolvedValue(response);
 

@@ -1,8 +1,9 @@
 import { pushDataSchema } from '@exerta/domain/schemas/push';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Notifier, PushListener } from '../notifier';
+import { getPermissionAccess } from './recording/permissions';
 
 /** The `defaultChannel` of the expo-notifications plugin. */
 const ANDROID_CHANNEL_ID = 'default';
@@ -20,9 +21,7 @@ Notifications.setNotificationHandler({
 
 export const deviceNotifier: Notifier = {
   async getPermission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'requestable' : 'blocked';
+    return getPermissionAccess(await Notifications.getPermissionsAsync());
   },
 
   async register() {
@@ -58,8 +57,6 @@ export const deviceNotifier: Notifier = {
     if (launchResponse) handleResponse(launchResponse);
     return () => subscription.remove();
   },
-
-  openSettings: () => Linking.openSettings(),
 };
 
 async function getPushToken(): Promise<string | null> {

@@ -1,6 +1,5 @@
 import { formatInstant } from '@exerta/domain/clock';
 import { addDays } from '@exerta/domain/localDate';
-import type { Workout } from '@exerta/domain/schemas/workout';
 import type { ServerContext } from '@exerta/server/context';
 import { follows } from '@exerta/server/people/tables';
 import { getLocalDate } from '@exerta/server/timeZone';
@@ -14,9 +13,7 @@ import { buildRecordedContent, getSeedTime, saveSeedWorkout } from './workouts';
 const WORKOUT_DAY_OFFSETS = [0, -1, -3, -5];
 const MEMBER_PROFILE = { age: 35, sex: 'unspecified', weightKg: 72, restingHr: 58 } as const;
 
-/** A seeded user with their workouts, newest first. */
-export type Member = SeedUser & { workouts: Workout[] };
-export type Members = Record<'coach' | 'cyclist' | 'hiker' | 'lifter' | 'stranger', Member>;
+export type Members = Record<'coach' | 'cyclist' | 'hiker' | 'lifter' | 'stranger', SeedUser>;
 
 interface MemberOptions extends Omit<Recording, 'seed'> {
   email: string;
@@ -101,18 +98,16 @@ async function seedMember(
   context: ServerContext,
   timeZone: string,
   { title, type, segments, ...identity }: MemberOptions,
-): Promise<Member> {
+): Promise<SeedUser> {
   const user = await createSeedUser(context, { ...MEMBER_PROFILE, ...identity }, timeZone);
   const today = getLocalDate(context.clock.now(), timeZone);
-  const workouts: Workout[] = [];
   for (const dayOffset of WORKOUT_DAY_OFFSETS) {
     const content = buildRecordedContent(
       { type, segments, seed: title.length - dayOffset },
       user.profile,
     );
     const startTime = getSeedTime(user, addDays(today, dayOffset), '06:05');
-    const workout = await saveSeedWorkout(context, user, startTime, { ...content, title });
-    if (workout) workouts.push(workout);
+    await saveSeedWorkout(context, user, startTime, { ...content, title });
   }
-  return { ...user, workouts };
+  return user;
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { calculateLeaderboardScore, convertScoreToPoints } from './leaderboardScore';
+import { calculateLeaderboardScore, comparePoints, convertScoreToPoints } from './leaderboardScore';
 
 it.each([
   ['sensor', 24],
@@ -28,4 +28,16 @@ it('ties a measured workout with two estimated workouts of the same effort', () 
 
 it('keeps the score of an odd estimated effortSec an integer', () => {
   expect(calculateLeaderboardScore([{ source: 'manual', effortSec: 4575 }])).toBe(4575);
+});
+
+it.each([
+  [0, false],
+  [12, true],
+  [30, false],
+])('with %i ranked points, an estimated 24-point day has isSynced %s', (rankedPoints, isSynced) => {
+  expect(comparePoints([{ source: 'manual', effortSec: 144_000 }], rankedPoints)).toEqual({
+    earnedPoints: 24,
+    leaderboardPoints: 12,
+    isSynced,
+  });
 });

@@ -4,14 +4,17 @@ import type { Page } from '@exerta/domain/schemas/common';
 import type { ApiClient } from './client';
 import type { Cursor } from './paging';
 
-export async function fetchComments(
-  api: ApiClient,
-  postId: string,
-  cursor: Cursor,
-): Promise<Page<Comment>> {
-  // A new comment appears at the end, where a page that loads later would push it out of view.
-  const params = { cursor, limit: 100 };
-  return (await api.get<Page<Comment>>(`/posts/${postId}/comments`, { params })).data;
+/** Loads every page, because the user's new comment is on the last one. */
+export async function fetchComments(api: ApiClient, postId: string): Promise<Comment[]> {
+  const comments: Comment[] = [];
+  let cursor: Cursor;
+  do {
+    const params = { cursor, limit: 100 };
+    const { data: page } = await api.get<Page<Comment>>(`/posts/${postId}/comments`, { params });
+    comments.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return comments;
 }
 
 export async function createComment(

@@ -8,6 +8,6 @@ export async function fetchTodayNudges(api: ApiClient): Promise<Nudge[]> {
   return (await api.get<TodayNudges>('/nudges/today')).data.nudges;
 }
 
-export async function sendNudge(api: ApiClient, nudge: NudgeCreate): Promise<Nudge> {
-  return (await api.post<Nudge>('/nudges', nudge)).data;
+export async function sendNudge(api: ApiClient, nudge: NudgeCreate): Promise<void> {
+  await api.post('/nudges', nudge);
 }

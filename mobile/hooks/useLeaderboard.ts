@@ -1,3 +1,4 @@
+import { comparePoints, type PointsComparison } from '@exerta/domain/leaderboardScore';
 import type {
   Leaderboard,
   LeaderboardEntry,
@@ -13,6 +14,7 @@ import { getDeviceDate } from '@/helper/dates';
 import { buildListState, type ListState } from './queryState';
 import { useAccount } from './useAccount';
 import { useCurrentMinute } from './useClock';
+import { useRecentActivity } from './useWorkouts';
 
 interface LeaderboardState {
   list: ListState<LeaderboardEntry>;
@@ -45,4 +47,14 @@ export function useLeaderboard(scope: LeaderboardScope): LeaderboardState {
   }
   const entries = data?.pages.flatMap((page) => page.items);
   return { list: buildListState(query, entries), firstPage: data?.pages[0] };
+}
+
+/** Returns undefined until both `leaderboard` and the user's workouts have loaded. */
+export function usePointsComparison(
+  leaderboard: Leaderboard | undefined,
+): PointsComparison | undefined {
+  const { data: activity } = useRecentActivity();
+  if (!leaderboard || !activity) return undefined;
+  const workouts = activity.workouts.filter(({ localDate }) => localDate === leaderboard.localDate);
+  return comparePoints(workouts, leaderboard.currentUser.effortPoints);
 }

@@ -10,7 +10,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { getStatusCode } from '@/api/errors';
+import { ignoreNotFound } from '@/api/errors';
 import { CURSOR_PAGING } from '@/api/paging';
 import {
   fetchBlockedPeople,
@@ -56,14 +56,13 @@ export function useBlockedPeople(): ListState<PublicUser> {
   return flattenPages(query);
 }
 
-export function usePersonProfile(userId: string): QueryState<PersonProfile> {
+/** `data` is null after a block or the deletion of the account. */
+export function usePersonProfile(userId: string): QueryState<PersonProfile | null> {
   const { api } = useAccount();
-  const { data, error, refetch } = useQuery({
+  return useQuery({
     queryKey: PEOPLE_KEYS.getProfile(userId),
-    queryFn: () => fetchPersonProfile(api, userId),
+    queryFn: async () => (await fetchPersonProfile(api, userId).catch(ignoreNotFound)) ?? null,
   });
-  // A cached profile must not outlive a block or the deletion of its account.
-  return { data: getStatusCode(error) === 404 ? undefined : data, error, refetch };
 }
 
 function flattenPages<Item>(

@@ -9,8 +9,9 @@ import { CURSOR_PAGING } from '@/api/paging';
 import { fetchPost, fetchPosts, POST_KEYS } from '@/api/posts';
 import type { PhotoService } from '@/services/photos';
 import type { Account } from '@/store/account';
+import { applyCommentMutation } from '@/store/outbox/commentMutations';
 import type { Mutation } from '@/store/outbox/mutations';
-import { applyPostMutations, findListedPost, updateCachedPages } from '@/store/outbox/postCache';
+import { applyPostMutations, findListedPost, replaceListedPost } from '@/store/outbox/postCache';
 
 import { buildListState, type ListState, type QueryState } from './queryState';
 import { useAccount } from './useAccount';
@@ -52,21 +53,22 @@ export function usePost(postId: string): QueryState<Post | null> {
 }
 
 /** Returns the comments of a post, oldest first. */
-export function useCommentList(postId: string): ListState<Comment> {
+export function useComments(postId: string): QueryState<Comment[]> {
   const { api } = useAccount();
   const mutations = usePendingMutations();
-  const query = useInfiniteQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: POST_KEYS.getComments(postId),
-    queryFn: ({ pageParam }) => fetchComments(api, postId, pageParam),
-    ...CURSOR_PAGING,
+    queryFn: () => fetchComments(api, postId),
   });
-  const comments = useMemo(() => {
-    const syncedComments = query.data?.pages.flatMap((page) => page.items) ?? [];
-    return applyCommentMutations(syncedComments, mutations).filter(
-      (comment) => comment.postId === postId,
-    );
-  }, [query.data, mutations, postId]);
-  return buildListState(query, query.data || comments.length > 0 ? comments : undefined);
+  const comments = useMemo(
+    () =>
+      mutations
+        .filter((mutation) => mutation.resource === 'comment')
+        .filter(({ comment }) => comment.postId === postId)
+        .reduce(applyCommentMutation, data ?? []),
+    [data, mutations, postId],
+  );
+  return { data: data || comments.length > 0 ? comments : undefined, error, refetch };
 }
 
 function usePendingMutations(): Mutation[] {
@@ -82,10 +84,7 @@ async function loadPost(
 ): Promise<Post | null> {
   const post = (await fetchPost(api, postId).catch(ignoreNotFound)) ?? null;
   // A cancelled request predates a mutation that the lists already hold.
-  if (signal.aborted) return post;
-  updateCachedPages<Post>(queryClient, POST_KEYS.lists, (posts) =>
-    posts.flatMap((listedPost) => (listedPost.id === postId ? (post ?? []) : listedPost)),
-  );
+  if (!signal.aborted) replaceListedPost(queryClient, postId, post);
   return post;
 }
 
@@ -99,19 +98,7 @@ function listUnsentPosts(mutations: Mutation[], photoService: PhotoService): Pos
     .reverse();
 }
 
-function applyCommentMutations(syncedComments: Comment[], mutations: Mutation[]): Comment[] {
-  let comments = [...syncedComments].sort(
-    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
-  for (const mutation of mutations) {
-    if (mutation.resource !== 'comment') continue;
-    if (mutation.action === 'create') comments.push(mutation.comment);
-    else comments = comments.filter(({ id }) => id !== mutation.comment.id);
-  }
-  return removeDuplicates(comments);
-}
-
-/** Keeps the index of the first item with an ID, and the value of the last. */
-function removeDuplicates<Item extends { id: string }>(items: Item[]): Item[] {
-  return [...new Map(items.map((item) => [item.id, item])).values()];
+/** Keeps the index of the first post with an ID, and the value of the last. */
+function removeDuplicates(posts: Post[]): Post[] {
+  return [...new Map(posts.map((post) => [post.id, post])).values()];
 }

@@ -14,7 +14,7 @@ import { UserFacingError } from '@/api/errors';
 import type { Account } from './account';
 import { enqueuePostCreate } from './outbox/postMutations';
 import { applyWorkoutMutations, findCachedWorkout } from './outbox/workoutCache';
-import { EMPTY_DRAFT, type PostDraft } from './postDraft';
+import { EMPTY_DRAFT, isDraftEmpty, type PostDraft } from './postDraft';
 import { readTimeline } from './timelineStorage';
 
 /** Returns the message for a draft that cannot be posted as it is, or null for a valid one. */
@@ -25,9 +25,10 @@ export function validateDraft(draft: PostDraft): string | null {
   );
 }
 
-/** Moves the valid draft to the outbox, which then owns its photos. */
+/** Moves the valid draft to the outbox, which then owns its photos. Ignores an empty draft. */
 export async function publishDraft(account: Account, author: PublicUser): Promise<void> {
   const { draft, updateDraft } = account.draftStore.getState();
+  if (isDraftEmpty(draft)) return;
   const post: Post = {
     id: randomUUID(),
     userId: author.id,

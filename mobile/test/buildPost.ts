@@ -26,3 +26,15 @@ export function buildPost({ author = COACH, ...fields } = {}) {
     ...fields,
   };
 }
+
+export function buildComment(fields = {}) {
+  return {
+    id: '00000000-0000-4000-8000-0000000000c1',
+    postId: buildPost().id,
+    userId: OWN_AUTHOR.id,
+    author: OWN_AUTHOR,
+    text: 'Well earned',
+    createdAt: '2027-01-06T09:00:00.000Z',
+    ...fields,
+  };
+}

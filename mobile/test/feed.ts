@@ -1,7 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { fakeApi } from './fakeApi';
-import { advanceTimers } from './renderApp';
+import { pressControl } from './interactions';
 
 export function stubFeed(posts) {
   fakeApi.onGet('/posts').reply(200, { items: posts, nextCursor: null });
@@ -11,12 +9,6 @@ export function stubFeed(posts) {
   }
 }
 
-export async function openFeed() {
-  fireEvent.press(screen.getByRole('tab', { name: 'Community' }));
-  await advanceTimers();
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
+export function openFeed() {
+  return pressControl('tab', 'Community');
 }

@@ -6,60 +6,70 @@ import { ignoreNotFound } from '@/api/errors';
 import { POST_KEYS } from '@/api/posts';
 
 import type { Account } from '../account';
-import {
-  applyToCachedPosts,
-  prependCachedItem,
-  updateCachedPages,
-  writeToPostCache,
-} from './postCache';
+import { applyToCachedPosts } from './postCache';
 import { discardUnsentCreate, quoteText } from './postMutations';
 
 export interface CommentMutation {
   resource: 'comment';
   action: 'create' | 'delete';
   comment: Comment;
-  /** The post's count afterwards. Unlike an increment, it cannot be applied twice. */
-  commentCount: number;
+  /** The post's `commentCount` beforehand. Any other count may already include this mutation. */
+  previousCount: number;
 }
 
-export async function enqueueCommentMutation(
-  account: Account,
-  action: CommentMutation['action'],
+/** Does nothing when `comment.id` is already in the outbox. */
+export async function enqueueCommentCreate(
+  { outbox }: Account,
   comment: Comment,
   post: Post,
 ): Promise<void> {
-  const isCreate = action === 'create';
-  if (!isCreate) await discardUnsentCreate(account, comment.id);
-  const commentCount = post.commentCount + (isCreate ? 1 : -1);
-  await account.outbox.enqueueMutation({
-    mutation: { resource: 'comment', action, comment, commentCount },
-    description: `${isCreate ? 'Comment' : 'Deleting the comment'} ${quoteText(comment.text)}`,
+  if (outbox.items.some((item) => item.entityId === comment.id)) return;
+  await outbox.enqueueMutation({
+    mutation: { resource: 'comment', action: 'create', comment, previousCount: post.commentCount },
+    description: `Comment ${quoteText(comment.text)}`,
     entityId: comment.id,
-    isCreate,
+    isCreate: true,
     parentIds: [post.id],
   });
+}
+
+export async function enqueueCommentDelete(
+  account: Account,
+  comment: Comment,
+  post: Post,
+): Promise<void> {
+  await discardUnsentCreate(account, comment.id);
+  await account.outbox.enqueueMutation({
+    mutation: { resource: 'comment', action: 'delete', comment, previousCount: post.commentCount },
+    description: `Deleting the comment ${quoteText(comment.text)}`,
+    entityId: comment.id,
+    isCreate: false,
+    parentIds: [post.id],
+  });
+}
+
+/** Returns `comments` as they are after `mutation`. Applying a mutation twice changes nothing. */
+export function applyCommentMutation(
+  comments: Comment[],
+  { action, comment }: CommentMutation,
+): Comment[] {
+  if (action === 'delete') return comments.filter(({ id }) => id !== comment.id);
+  return comments.some(({ id }) => id === comment.id) ? comments : [...comments, comment];
 }
 
 export async function sendCommentMutation(
   { api, queryClient }: Account,
   mutation: CommentMutation,
 ): Promise<void> {
-  const { id, postId } = mutation.comment;
-  const commentsKey = POST_KEYS.getComments(postId);
-  if (mutation.action === 'create') {
-    const savedComment = await createComment(api, mutation.comment);
-    await writeToPostCache(queryClient, () =>
-      prependCachedItem(queryClient, commentsKey, savedComment),
-    );
-  } else {
-    await deleteComment(api, id).catch(ignoreNotFound);
-    await writeToPostCache(queryClient, () =>
-      updateCachedPages<Comment>(queryClient, commentsKey, (comments) =>
-        comments.filter((comment) => comment.id !== id),
-      ),
-    );
-  }
+  const { action, comment } = mutation;
+  if (action === 'create') await createComment(api, comment);
+  else await deleteComment(api, comment.id).catch(ignoreNotFound);
+
   await applyToCachedPosts(queryClient, mutation);
+  queryClient.setQueryData<Comment[]>(
+    POST_KEYS.getComments(comment.postId),
+    (comments) => comments && applyCommentMutation(comments, mutation),
+  );
   // Others may have commented while the mutation waited.
   void queryClient.invalidateQueries({ queryKey: POST_KEYS.all });
 }

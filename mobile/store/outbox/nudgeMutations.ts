@@ -3,6 +3,7 @@ import type { Nudge, NudgeCreate } from '@exerta/domain/schemas/nudge';
 import type { PublicUser } from '@exerta/domain/schemas/publicUser';
 import { randomUUID } from 'expo-crypto';
 
+import { getStatusCode } from '@/api/errors';
 import { sendNudge, SENT_NUDGES_KEY } from '@/api/nudges';
 import { getDeviceDate } from '@/helper/dates';
 
@@ -23,7 +24,7 @@ type NudgeKey = Pick<Nudge, 'toId' | 'localDate'>;
 
 export function getNudgeStatus(
   key: NudgeKey,
-  sentNudges: Nudge[],
+  sentNudges: NudgeKey[],
   outboxItems: OutboxItem<Mutation>[],
 ): NudgeStatus {
   function hasKey({ toId, localDate }: NudgeKey): boolean {
@@ -44,7 +45,7 @@ export async function enqueueNudge(
   receiver: PublicUser,
 ): Promise<void> {
   const key = { toId: receiver.id, localDate: getDeviceDate(services.clock.now()) };
-  const sentNudges = queryClient.getQueryData<Nudge[]>(SENT_NUDGES_KEY) ?? [];
+  const sentNudges = queryClient.getQueryData<NudgeKey[]>(SENT_NUDGES_KEY) ?? [];
   if (getNudgeStatus(key, sentNudges, outbox.items) !== 'available') return;
 
   const id = randomUUID();
@@ -63,7 +64,13 @@ export async function sendNudgeMutation(
   { id, toId, localDate }: NudgeMutation,
 ): Promise<void> {
   if (localDate < getDeviceDate(services.clock.now())) return;
-  const nudge = await sendNudge(api, { id, toId });
+  await sendNudge(api, { id, toId }).catch((error: unknown) => {
+    // 409 means that today's nudge was sent from another phone.
+    if (getStatusCode(error) !== 409) throw error;
+  });
   await queryClient.cancelQueries({ queryKey: SENT_NUDGES_KEY });
-  queryClient.setQueryData<Nudge[]>(SENT_NUDGES_KEY, (nudges = []) => [...nudges, nudge]);
+  queryClient.setQueryData<NudgeKey[]>(SENT_NUDGES_KEY, (nudges = []) => [
+    ...nudges,
+    { toId, localDate },
+  ]);
 }

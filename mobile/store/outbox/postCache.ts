@@ -6,6 +6,8 @@ import { POST_KEYS } from '@/api/posts';
 
 import type { Mutation } from './mutations';
 
+type PostPages = InfiniteData<Page<Post>>;
+
 /** Returns `posts` as they are after `mutations`. Applying a mutation twice changes nothing. */
 export function applyPostMutations(posts: Post[], mutations: Mutation[]): Post[] {
   return mutations.reduce(
@@ -17,7 +19,7 @@ export function applyPostMutations(posts: Post[], mutations: Mutation[]): Post[]
 /** Applies an acknowledged mutation to the cached posts before it leaves the outbox. */
 export function applyToCachedPosts(queryClient: QueryClient, mutation: Mutation): Promise<void> {
   return writeToPostCache(queryClient, () => {
-    updateCachedPages<Post>(queryClient, POST_KEYS.lists, (posts) =>
+    updateListedPosts(queryClient, POST_KEYS.lists, (posts) =>
       applyPostMutations(posts, [mutation]),
     );
     queryClient.setQueriesData<Post | null>(
@@ -27,8 +29,37 @@ export function applyToCachedPosts(queryClient: QueryClient, mutation: Mutation)
   });
 }
 
+/** Puts `post` first in the feed and in its author's list. Readers remove a duplicate. */
+export function prependListedPost(queryClient: QueryClient, post: Post): Promise<void> {
+  return writeToPostCache(queryClient, () => {
+    for (const listKey of [POST_KEYS.getList(), POST_KEYS.getList(post.userId)]) {
+      updateListedPosts(queryClient, listKey, (posts, pageIndex) =>
+        pageIndex === 0 ? [post, ...posts] : posts,
+      );
+    }
+  });
+}
+
+/** Removes the post from the lists if `post` is null. */
+export function replaceListedPost(
+  queryClient: QueryClient,
+  postId: string,
+  post: Post | null,
+): void {
+  updateListedPosts(queryClient, POST_KEYS.lists, (posts) =>
+    posts.flatMap((listedPost) => (listedPost.id === postId ? (post ?? []) : listedPost)),
+  );
+}
+
+export function findListedPost(queryClient: QueryClient, postId: string): Post | undefined {
+  return queryClient
+    .getQueriesData<PostPages>({ queryKey: POST_KEYS.lists })
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
+    .find(({ id }) => id === postId);
+}
+
 /** Calls `write`, and restarts the requests in flight, whose older responses would undo it. */
-export async function writeToPostCache(queryClient: QueryClient, write: () => void): Promise<void> {
+async function writeToPostCache(queryClient: QueryClient, write: () => void): Promise<void> {
   const filters = { queryKey: POST_KEYS.all };
   const wasFetching = queryClient.isFetching(filters) > 0;
   await queryClient.cancelQueries(filters);
@@ -36,40 +67,19 @@ export async function writeToPostCache(queryClient: QueryClient, write: () => vo
   if (wasFetching) void queryClient.invalidateQueries(filters);
 }
 
-export function updateCachedPages<Item>(
+function updateListedPosts(
   queryClient: QueryClient,
   queryKey: QueryKey,
-  updateItems: (items: Item[], pageIndex: number) => Item[],
+  updatePage: (posts: Post[], pageIndex: number) => Post[],
 ): void {
-  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
+  queryClient.setQueriesData<PostPages>(
     { queryKey },
     (list) =>
       list && {
         ...list,
-        pages: list.pages.map((page, index) => ({
-          ...page,
-          items: updateItems(page.items, index),
-        })),
+        pages: list.pages.map((page, index) => ({ ...page, items: updatePage(page.items, index) })),
       },
   );
-}
-
-/** Puts `item` at the start of a cached list. Readers remove it if it is a duplicate. */
-export function prependCachedItem<Item>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  item: Item,
-): void {
-  updateCachedPages<Item>(queryClient, queryKey, (items, pageIndex) =>
-    pageIndex === 0 ? [item, ...items] : items,
-  );
-}
-
-export function findListedPost(queryClient: QueryClient, postId: string): Post | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Post>>>({ queryKey: POST_KEYS.lists })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-    .find(({ id }) => id === postId);
 }
 
 /** Returns null if `mutation` deletes the post. */
@@ -88,7 +98,8 @@ function applyMutation(post: Post, mutation: Mutation): Post | null {
     }
   }
   if (mutation.resource === 'comment' && mutation.comment.postId === post.id) {
-    return { ...post, commentCount: mutation.commentCount };
+    if (post.commentCount !== mutation.previousCount) return post;
+    return { ...post, commentCount: post.commentCount + (mutation.action === 'create' ? 1 : -1) };
   }
   return post;
 }

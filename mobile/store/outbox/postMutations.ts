@@ -1,11 +1,11 @@
 import type { Post } from '@exerta/domain/schemas/post';
 
 import { ignoreNotFound } from '@/api/errors';
-import { createPost, deletePost, isPhotoUnavailableError, POST_KEYS, setLike } from '@/api/posts';
+import { createPost, deletePost, isPhotoUnavailableError, setLike } from '@/api/posts';
 import type { StoredPhoto } from '@/services/photos';
 
 import type { Account } from '../account';
-import { applyToCachedPosts, prependCachedItem, writeToPostCache } from './postCache';
+import { applyToCachedPosts, prependListedPost } from './postCache';
 import { deleteStoredPhotos, removePhotoUrls, uploadPhotos } from './postPhotos';
 
 const MAX_QUOTE_LENGTH = 40;
@@ -92,17 +92,13 @@ export async function discardPostMutation(account: Account, mutation: PostMutati
 }
 
 async function sendPost(account: Account, post: Post, photos: StoredPhoto[]): Promise<void> {
-  const { queryClient, userId } = account;
   const savedPost = await uploadPost(account, post, photos).catch(async (error: unknown) => {
     if (!isPhotoUnavailableError(error)) throw error;
     // The URLs from an earlier attempt have expired.
     await removePhotoUrls(account, photos);
     return uploadPost(account, post, photos);
   });
-  await writeToPostCache(queryClient, () => {
-    prependCachedItem(queryClient, POST_KEYS.getList(), savedPost);
-    prependCachedItem(queryClient, POST_KEYS.getList(userId), savedPost);
-  });
+  await prependListedPost(account.queryClient, savedPost);
   await deleteStoredPhotos(account, photos);
 }
 

@@ -4,7 +4,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/stack';
 import { buildPost, OWN_AUTHOR } from '@/test/buildPost';
 import { fakeApi, stubRecentWorkouts } from '@/test/fakeApi';
-import { pressButton, stubFeed } from '@/test/feed';
+import { stubFeed } from '@/test/feed';
+import { fillField, pressButton } from '@/test/interactions';
 import { advanceTimers, renderScreen, restartApp } from '@/test/renderApp';
 
 beforeEach(() => stubFeed([]));
@@ -12,10 +13,6 @@ beforeEach(() => stubFeed([]));
 async function openComposer(params?) {
   act(() => navigationRef.navigate('Composer', params));
   await advanceTimers();
-}
-
-function typeText(text) {
-  fireEvent.changeText(screen.getByLabelText('Post text'), text);
 }
 
 function countPhotos() {
@@ -33,7 +30,7 @@ it('explains why an empty draft is not posted', async () => {
 it('counts the characters of a text over the limit', async () => {
   await renderScreen('Composer');
 
-  typeText('🔥'.repeat(1001));
+  await fillField('Post text', '🔥'.repeat(1001));
 
   expect(screen.getByText('1,001 / 1,000')).toBeOnTheScreen();
   expect(screen.getByText('A post can have at most 1,000 characters.')).toBeOnTheScreen();
@@ -41,7 +38,7 @@ it('counts the characters of a text over the limit', async () => {
 
 it('adds a shared image to the draft from before a restart', async () => {
   const services = await renderScreen('Composer');
-  typeText('Half written');
+  await fillField('Post text', 'Half written');
   await pressButton(/Add photos/);
 
   await restartApp(services);
@@ -78,7 +75,7 @@ it('publishes a refused post with its text and photo on Retry', async () => {
   fakeApi.onPost('/media').replyOnce(201, { url: 'photo-url' });
   fakeApi.onPost('/posts').reply(201, buildPost({ author: OWN_AUTHOR }));
   await renderScreen('Composer');
-  typeText('Summit');
+  await fillField('Post text', 'Summit');
   await pressButton(/Add photos/);
   await pressButton('Post');
 
@@ -86,4 +83,26 @@ it('publishes a refused post with its text and photo on Retry', async () => {
 
   const sentPost = JSON.parse(fakeApi.history.post.at(-1).data);
   expect(sentPost).toMatchObject({ kind: 'photo', text: 'Summit', photoUrls: ['photo-url'] });
+});
+
+it('publishes one post for a double tap', async () => {
+  fakeApi.onPost('/posts').reply(201, buildPost({ author: OWN_AUTHOR }));
+  await renderScreen('Composer');
+  await fillField('Post text', 'Summit');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Post' }));
+  await pressButton('Post');
+
+  expect(fakeApi.history.post).toHaveLength(1);
+});
+
+it('disables Post in a reopened composer while a photo is still being stored', async () => {
+  const { photos } = await renderScreen('Composer');
+  photos.storePhoto = () => new Promise(() => {});
+  await pressButton(/Add photos/);
+
+  await pressButton('Back');
+  await openComposer();
+
+  expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
 });

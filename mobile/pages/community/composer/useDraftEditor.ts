@@ -1,5 +1,5 @@
 import { MAX_PHOTO_COUNT, TOO_MANY_PHOTOS_MESSAGE } from '@exerta/domain/schemas/post';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
@@ -10,6 +10,8 @@ import type { StoredPhoto } from '@/services/photos';
 import type { Account } from '@/store/account';
 import { deleteStoredPhotos } from '@/store/outbox/postPhotos';
 import { EMPTY_DRAFT, type PostDraft } from '@/store/postDraft';
+
+const ADD_PHOTOS_KEY = ['addDraftPhotos'];
 
 export interface DraftEditor {
   draft: PostDraft;
@@ -27,7 +29,10 @@ export function useDraftEditor(): DraftEditor {
   const account = useAccount();
   const { showError } = useToast();
   const { draft, updateDraft } = useStore(account.draftStore);
-  const { mutate: addPhotos, isPending } = useMutation({
+  // Unlike `isPending`, this includes a call from before the composer was closed and reopened.
+  const isAddingPhotos = useIsMutating({ mutationKey: ADD_PHOTOS_KEY }) > 0;
+  const { mutate: addPhotos } = useMutation({
+    mutationKey: ADD_PHOTOS_KEY,
     mutationFn: (imageUri: string | void) => addDraftPhotos(account, imageUri),
     onError: showError,
   });
@@ -45,7 +50,7 @@ export function useDraftEditor(): DraftEditor {
   return {
     draft,
     canAddPhoto: draft.photos.length < MAX_PHOTO_COUNT,
-    isAddingPhotos: isPending,
+    isAddingPhotos,
     editDraft,
     addPhotos,
     removePhoto: (photo) =>

@@ -1,5 +1,6 @@
 import { commentTextSchema } from '@exerta/domain/schemas/comment';
 import type { Post } from '@exerta/domain/schemas/post';
+import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -12,6 +13,7 @@ import { useCreateComment } from '@/hooks/usePostMutations';
 export function CommentForm({ post, onSent }: { post: Post; onSent: () => void }): ReactNode {
   const { showError } = useToast();
   const { mutate: createComment, isPending } = useCreateComment(post);
+  const [commentId, setCommentId] = useState(randomUUID);
   const [text, setText] = useState('');
   const result = commentTextSchema.safeParse(text);
   const hasText = text.trim() !== '';
@@ -19,14 +21,18 @@ export function CommentForm({ post, onSent }: { post: Post; onSent: () => void }
 
   function sendComment(): void {
     if (!result.success) return;
-    createComment(result.data, {
-      onSuccess() {
-        setText('');
-        Keyboard.dismiss();
-        onSent();
+    createComment(
+      { id: commentId, text: result.data },
+      {
+        onSuccess() {
+          setCommentId(randomUUID());
+          setText('');
+          Keyboard.dismiss();
+          onSent();
+        },
+        onError: showError,
       },
-      onError: showError,
-    });
+    );
   }
 
   return (

@@ -2,13 +2,13 @@ import type { NewContentReport, ReportReason } from '@exerta/domain/schemas/cont
 import type { PublicUser } from '@exerta/domain/schemas/publicUser';
 import { useState, type ReactNode } from 'react';
 
+import { reportContent } from '@/api/posts';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/components/ui/Toast';
 import { useAccount } from '@/hooks/useAccount';
-import { useReportContent } from '@/hooks/usePostMutations';
 
 import { useBlockPerson } from '../people/useBlockPerson';
 
@@ -24,13 +24,15 @@ interface ContentMenuProps extends Omit<NewContentReport, 'reason'> {
   onDelete: () => Promise<void>;
 }
 
-/** The menu of a post or a comment: Delete for the user's own, otherwise Report and Block. */
+/**
+ * The menu of a post or a comment: Delete for the user's own, otherwise Report and Block. It needs
+ * the content's ID as `key`, or a recycled list row would keep it open for other content.
+ */
 export function ContentMenu({ author, postId, commentId, onDelete }: ContentMenuProps): ReactNode {
-  const { userId } = useAccount();
+  const { api, userId } = useAccount();
   const { showSuccess, showError } = useToast();
-  const { mutateAsync: reportContent } = useReportContent();
   const requestConfirmation = useConfirmation();
-  const blockPerson = useBlockPerson();
+  const confirmBlock = useBlockPerson(author);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isReportOpen, setIsReportOpen] = useState(false);
   const noun = commentId === null ? 'post' : 'comment';
@@ -48,7 +50,7 @@ export function ContentMenu({ author, postId, commentId, onDelete }: ContentMenu
   }
 
   function sendReport(reason: ReportReason): void {
-    reportContent({ postId, commentId, reason }).then(
+    reportContent(api, { postId, commentId, reason }).then(
       () => showSuccess(`Thanks. We’ll review this ${noun}.`),
       showError,
     );
@@ -69,7 +71,7 @@ export function ContentMenu({ author, postId, commentId, onDelete }: ContentMenu
       icon: 'ban',
       title: `Block ${author.displayName}`,
       isDestructive: true,
-      onPress: () => blockPerson(author),
+      onPress: confirmBlock,
     },
   ];
 

@@ -9,9 +9,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
-import { useSetLike } from '@/hooks/usePostMutations';
+import { useAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useRuntime';
-import { getLikeEntityId } from '@/store/outbox/postMutations';
+import { enqueueLike, getLikeEntityId } from '@/store/outbox/postMutations';
 
 const ACTION_CLASSES = 'min-h-11 min-w-11 flex-row items-center gap-1.5 pr-3';
 
@@ -23,7 +23,7 @@ interface PostActionsProps {
 
 export function PostActions({ post, onOpenComments }: PostActionsProps): ReactNode {
   const { showError } = useToast();
-  const { mutate: setLike } = useSetLike(post);
+  const account = useAccount();
   const isOnline = useIsOnline();
   const { isLiked, likeCount, commentCount } = post;
   const isQuestion = post.kind === 'question';
@@ -31,7 +31,7 @@ export function PostActions({ post, onOpenComments }: PostActionsProps): ReactNo
 
   function toggleLike(): void {
     void impactAsync(ImpactFeedbackStyle.Light);
-    setLike(!isLiked, { onError: showError });
+    enqueueLike(account, post, !isLiked).catch(showError);
   }
 
   return (

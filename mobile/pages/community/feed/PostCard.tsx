@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SyncTag } from '@/components/SyncTag';
+import { useAccount } from '@/hooks/useAccount';
 import { useSyncStatus } from '@/hooks/useOutbox';
-import { useDeletePost } from '@/hooks/usePostMutations';
+import { enqueuePostDelete } from '@/store/outbox/postMutations';
 
 import { AuthorLink } from './AuthorLink';
 import { ContentMenu } from './ContentMenu';
@@ -23,17 +24,18 @@ interface PostCardProps {
 
 export function PostCard({ post, onOpen, onDeleted }: PostCardProps): ReactNode {
   const isPublished = useSyncStatus(post.id) === 'synced';
-  const { mutateAsync: deletePost } = useDeletePost(post);
+  const account = useAccount();
   return (
     <View role="article" className="gap-2.5 rounded-card bg-card px-[18px] py-4">
       <View className="flex-row items-center">
         <AuthorLink content={post} timePrefix={post.kind === 'question' ? 'Asked · ' : ''} />
         <SyncTag entityId={post.id} />
         <ContentMenu
+          key={post.id}
           author={post.author}
           postId={post.id}
           commentId={null}
-          onDelete={() => deletePost().then(onDeleted)}
+          onDelete={() => enqueuePostDelete(account, post.id).then(onDeleted)}
         />
       </View>
       <SyncFailureBanner entityId={post.id} />

@@ -14,10 +14,16 @@ interface PostListProps {
   authorId?: string;
   /** Scrolls with the posts. */
   header?: ReactElement;
+  refetchHeader?: () => Promise<unknown>;
   emptyState: ReactNode;
 }
 
-export function PostList({ authorId, header, emptyState }: PostListProps): ReactNode {
+export function PostList({
+  authorId,
+  header,
+  refetchHeader,
+  emptyState,
+}: PostListProps): ReactNode {
   const navigation = useNavigation();
   const list = usePostList(authorId);
   const listRef = useRef<FlashListRef<Post>>(null);
@@ -38,7 +44,7 @@ export function PostList({ authorId, header, emptyState }: PostListProps): React
   return (
     <PagedList
       ref={listRef}
-      list={list}
+      list={{ ...list, refetch: () => Promise.all([refetchHeader?.(), list.refetch()]) }}
       ListHeaderComponent={header}
       keyExtractor={(post) => post.id}
       getItemType={(post) => post.kind}

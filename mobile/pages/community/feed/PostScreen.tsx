@@ -6,18 +6,19 @@ import { useRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { useCommentList, usePost } from '@/hooks/usePosts';
+import { buildSinglePageState } from '@/hooks/queryState';
+import { useComments, usePost } from '@/hooks/usePosts';
 import type { ScreenProps } from '@/navigation/stack';
 
-import { CommentCard } from './CommentCard';
 import { CommentForm } from './CommentForm';
+import { CommentRow } from './CommentRow';
 import { PostCard } from './PostCard';
+import { CardList } from '../CardList';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
   const query = usePost(route.params.postId);
@@ -57,21 +58,20 @@ interface PostThreadProps {
 
 function PostThread({ post, refetchPost, listRef }: PostThreadProps): ReactNode {
   const navigation = useNavigation();
-  const comments = useCommentList(post.id);
+  const comments = buildSinglePageState(useComments(post.id));
   const isQuestion = post.kind === 'question';
   return (
-    <PagedList
+    <CardList
       ref={listRef}
       list={{ ...comments, refetch: () => Promise.all([refetchPost(), comments.refetch()]) }}
-      ListHeaderComponent={
+      header={
         <View className="gap-2 pb-2">
           <PostCard post={post} onDeleted={() => navigation.goBack()} />
           <SectionHeader title={isQuestion ? 'Answers' : 'Comments'} />
         </View>
       }
-      keyExtractor={(comment) => comment.id}
-      renderItem={({ item }) => <CommentCard comment={item} post={post} />}
-      skeletonHeight={88}
+      getKey={(comment) => comment.id}
+      renderRow={(comment) => <CommentRow comment={comment} post={post} />}
       emptyState={
         <Text color="muted">
           {isQuestion

@@ -1,12 +1,14 @@
 import { buildWorkout } from '@exerta/domain/test/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPost, COACH, OWN_AUTHOR } from '@/test/buildPost';
+import { buildComment, buildPost, COACH, OWN_AUTHOR } from '@/test/buildPost';
 import { fakeApi, stubRecentWorkouts } from '@/test/fakeApi';
-import { openFeed, pressButton, stubFeed } from '@/test/feed';
+import { openFeed, stubFeed } from '@/test/feed';
+import { fillField, pressButton } from '@/test/interactions';
 import { renderApp, restartApp } from '@/test/renderApp';
 
 const POST_URL = `/posts/${buildPost().id}`;
+const COMMENTS_URL = `${POST_URL}/comments`;
 
 async function renderFeed(post = buildPost()) {
   stubFeed([post]);
@@ -51,7 +53,7 @@ describe('a comment', () => {
   it('is counted and shown as pending while offline', async () => {
     disconnectServer();
 
-    fireEvent.changeText(screen.getByLabelText('Comment'), 'Enjoy it');
+    await fillField('Comment', 'Enjoy it');
     await pressButton('Send');
 
     expect(screen.getByText('Enjoy it')).toBeOnTheScreen();
@@ -59,8 +61,43 @@ describe('a comment', () => {
     expect(screen.getByRole('button', { name: '1 comment' })).toBeOnTheScreen();
   });
 
-  it('names the limit when it is too long', () => {
-    fireEvent.changeText(screen.getByLabelText('Comment'), 'a'.repeat(501));
+  it('is added once for a double tap', async () => {
+    disconnectServer();
+    await fillField('Comment', 'Enjoy it');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    await pressButton('Send');
+
+    expect(screen.getAllByText('Enjoy it')).toHaveLength(1);
+  });
+
+  it('does not hide the server’s newer count while it is unsent', async () => {
+    fakeApi.onPost(COMMENTS_URL).reply(400);
+    await fillField('Comment', 'Enjoy it');
+    await pressButton('Send');
+    await pressButton('Back');
+    stubFeed([buildPost({ commentCount: 5 })]);
+
+    await pressButton('1 comment');
+
+    expect(screen.getByRole('button', { name: '5 comments' })).toBeOnTheScreen();
+  });
+
+  it('stays in the list when the server puts it on a later page', async () => {
+    const comment = buildComment({ text: 'Enjoy it' });
+    const firstPage = { items: [buildComment({ id: 'earlier' })], nextCursor: 'next' };
+    const lastPage = { items: [comment], nextCursor: null };
+    fakeApi.onPost(COMMENTS_URL).reply(201, comment);
+    fakeApi.onGet(COMMENTS_URL).reply(({ params }) => [200, params.cursor ? lastPage : firstPage]);
+    await fillField('Comment', 'Enjoy it');
+
+    await pressButton('Send');
+
+    expect(screen.getByText('Enjoy it')).toBeOnTheScreen();
+  });
+
+  it('names the limit when it is too long', async () => {
+    await fillField('Comment', 'a'.repeat(501));
 
     expect(screen.getByText('A comment can have at most 500 characters.')).toBeOnTheScreen();
   });

@@ -15,7 +15,8 @@ import { useUser } from '@/hooks/useUser';
 import { useOpenTab } from '@/navigation/useOpenTab';
 
 import { LeaderboardRow } from './LeaderboardRow';
-import { CardList } from '../people/CardList';
+import { PointsNote } from './PointsNote';
+import { CardList } from '../CardList';
 
 const SCOPES = [
   { value: 'friends', label: 'Friends' },
@@ -49,6 +50,7 @@ export function LeaderboardSection(): ReactNode {
       <CardList
         key={scope}
         list={list}
+        header={firstPage && <PointsNote leaderboard={firstPage} />}
         getKey={(entry) => entry.user.id}
         renderRow={(entry) => <LeaderboardRow entry={entry} leaderPoints={leaderPoints} />}
         emptyState={<EmptyRanking />}
@@ -93,7 +95,7 @@ function FollowInvitation(): ReactNode {
     <EmptyState
       icon="people-outline"
       title="Better with friends"
-      message="Follow people to compare your day. A walker can beat a runner."
+      message="Follow people to compare daily points. Effort counts, not speed."
       action={{
         label: 'Find people',
         onPress: () => openTab({ screen: 'Community', params: { section: 'people' } }),

@@ -1,10 +1,10 @@
-import { formatCount, MISSING_VALUE } from '@exerta/domain/format';
+import { formatNumber, MISSING_VALUE } from '@exerta/domain/format';
 import { calculateRankFraction, formatRank } from '@exerta/domain/rank';
 import type { Leaderboard } from '@exerta/domain/schemas/leaderboard';
 import type { ReactNode } from 'react';
 
 import { RingTile } from '@/components/RingTile';
-import { useLeaderboard } from '@/hooks/useLeaderboard';
+import { useLeaderboard, usePointsComparison } from '@/hooks/useLeaderboard';
 import { useOpenTab } from '@/navigation/useOpenTab';
 
 interface RankContent {
@@ -16,8 +16,9 @@ interface RankContent {
 export function RankTile(): ReactNode {
   const openTab = useOpenTab();
   const { list, firstPage } = useLeaderboard('friends');
+  const isSynced = usePointsComparison(firstPage)?.isSynced ?? true;
   const content = firstPage
-    ? describeRank(firstPage)
+    ? describeRank(firstPage, isSynced)
     : describeMissingRank(list.error ? 'Rank didn’t load' : 'Rank today');
   return (
     <RingTile
@@ -29,13 +30,17 @@ export function RankTile(): ReactNode {
   );
 }
 
-function describeRank({ currentUser: { rank }, followingCount }: Leaderboard): RankContent {
+function describeRank(
+  { currentUser: { rank }, followingCount }: Leaderboard,
+  isSynced: boolean,
+): RankContent {
+  if (!isSynced) return describeMissingRank('Rank after sync');
   if (rank === null) return describeMissingRank('No rank yet');
   const participantCount = followingCount + 1;
   return {
     fraction: calculateRankFraction(rank, participantCount),
     value: formatRank(rank),
-    label: followingCount === 0 ? 'Rank today' : `of ${formatCount(participantCount, 'friend')}`,
+    label: followingCount === 0 ? 'Rank today' : `of ${formatNumber(participantCount)} today`,
   };
 }
 

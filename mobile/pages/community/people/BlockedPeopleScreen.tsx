@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { useBlockedPeople } from '@/hooks/usePeople';
 
-import { CardList } from './CardList';
+import { CardList } from '../CardList';
 import { useRelationshipChange } from './useRelationshipChange';
 
 export function BlockedPeopleScreen(): ReactNode {

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { useFollows, usePeopleSearch } from '@/hooks/usePeople';
 
-import { CardList } from './CardList';
+import { CardList } from '../CardList';
 import { FollowButton } from './FollowButton';
 import { NudgeButton } from './NudgeButton';
 import { PersonRow } from './PersonRow';

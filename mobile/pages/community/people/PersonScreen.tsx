@@ -27,7 +27,22 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
   return (
     <Screen header={<ScreenHeader title="Profile" action={menu} />}>
       {profile && (profile.isFollowed || isCurrentUser) ? (
-        <ProfileWithPosts profile={profile} />
+        <PostList
+          authorId={profile.id}
+          header={
+            <View className="pb-3">
+              <PersonCard profile={profile} />
+            </View>
+          }
+          refetchHeader={profileQuery.refetch}
+          emptyState={
+            <EmptyState
+              icon="chatbubbles-outline"
+              title="No posts yet"
+              message="Shared workouts, photos and questions will appear here."
+            />
+          }
+        />
       ) : (
         <ScrollContent onRefresh={profileQuery.refetch}>
           <QueryContent query={profileQuery} skeletonHeights={[260, 220]}>
@@ -39,27 +54,16 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
   );
 }
 
-function ProfileWithPosts({ profile }: { profile: PersonProfile }): ReactNode {
-  return (
-    <PostList
-      authorId={profile.id}
-      header={
-        <View className="pb-3">
-          <PersonCard profile={profile} />
-        </View>
-      }
-      emptyState={
-        <EmptyState
-          icon="chatbubbles-outline"
-          title="No posts yet"
-          message="Shared workouts, photos and questions will appear here."
-        />
-      }
-    />
-  );
-}
-
-function ProfileWithoutPosts({ profile }: { profile: PersonProfile }): ReactNode {
+function ProfileWithoutPosts({ profile }: { profile: PersonProfile | null }): ReactNode {
+  if (!profile) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title="This profile isn’t available"
+        message="The account was deleted, or it’s hidden from you."
+      />
+    );
+  }
   return (
     <>
       <PersonCard profile={profile} />
@@ -74,13 +78,8 @@ function ProfileWithoutPosts({ profile }: { profile: PersonProfile }): ReactNode
 
 function PersonMenu({ profile }: { profile: PersonProfile }): ReactNode {
   const navigation = useNavigation();
-  const blockPerson = useBlockPerson();
+  const confirmBlock = useBlockPerson(profile, () => navigation.goBack());
   const [isOpen, setIsOpen] = useState(false);
-
-  async function handleBlock(): Promise<void> {
-    if (await blockPerson(profile)) navigation.goBack();
-  }
-
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setIsOpen(true)} />
@@ -89,7 +88,7 @@ function PersonMenu({ profile }: { profile: PersonProfile }): ReactNode {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[
-          { icon: 'ban', title: 'Block this person', isDestructive: true, onPress: handleBlock },
+          { icon: 'ban', title: 'Block this person', isDestructive: true, onPress: confirmBlock },
         ]}
       />
     </>

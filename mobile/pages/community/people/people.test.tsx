@@ -1,12 +1,15 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@exerta/domain/clock';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { navigationRef } from '@/navigation/stack';
 import { fakeApi } from '@/test/fakeApi';
+import { pressButton } from '@/test/interactions';
 import { advanceTimers, renderScreen, restartApp } from '@/test/renderApp';
 
 const PEOPLE_TAB = { screen: 'Community', params: { section: 'people' } };
 const SAM = { id: 'sam', displayName: 'Sam', isCoach: false, isFollowed: true, isFollower: false };
+const SAM_PROFILE = { ...SAM, followerCount: 1, followingCount: 0 };
 
 beforeEach(() => {
   fakeApi.onGet('/follows').reply(200, { items: [SAM], nextCursor: null });
@@ -16,18 +19,15 @@ beforeEach(() => {
 
 async function nudgeSam() {
   const services = await renderScreen('Tabs', PEOPLE_TAB);
-  fireEvent.press(screen.getByRole('button', { name: 'Nudge: Sam' }));
-  await advanceTimers();
+  await pressButton('Nudge: Sam');
   return services;
 }
 
 it('sends one nudge for a double tap', async () => {
   await renderScreen('Tabs', PEOPLE_TAB);
-  const button = screen.getByRole('button', { name: 'Nudge: Sam' });
 
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await advanceTimers();
+  fireEvent.press(screen.getByRole('button', { name: 'Nudge: Sam' }));
+  await pressButton('Nudge: Sam');
 
   expect(fakeApi.history.post).toHaveLength(1);
 });
@@ -51,6 +51,14 @@ it('enables Nudge again on the next day', async () => {
   await advanceTimers(SECOND_MS);
 
   expect(screen.getByRole('button', { name: 'Nudge: Sam' })).toBeEnabled();
+});
+
+it('shows a nudge as sent when another phone has already sent one', async () => {
+  fakeApi.onPost('/nudges').reply(409, { code: 'already_nudged', message: 'Already nudged.' });
+
+  await nudgeSam();
+
+  expect(screen.getByRole('button', { name: 'Nudged: Sam' })).toBeDisabled();
 });
 
 it('shows an offline nudge as pending', async () => {
@@ -77,23 +85,39 @@ it.each([
 });
 
 it('explains a follow that failed', async () => {
-  const profile = { ...SAM, isFollowed: false, followerCount: 0, followingCount: 0 };
-  fakeApi.onGet('/users/sam').reply(200, profile);
+  fakeApi.onGet('/users/sam').reply(200, { ...SAM_PROFILE, isFollowed: false });
   fakeApi.onPost('/follows').networkError();
   await renderScreen('Person', { userId: SAM.id });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Follow: Sam' }));
+  await pressButton('Follow: Sam');
 
   expect(await screen.findByText(/Exerta can’t be reached/)).toBeOnTheScreen();
 });
 
-it('removes a cached profile that the server no longer shows', async () => {
-  fakeApi.onGet('/users/sam').replyOnce(200, { ...SAM, followerCount: 1, followingCount: 0 });
-  const { network } = await renderScreen('Person', { userId: SAM.id });
-  expect(screen.getByRole('heading', { name: 'Sam' })).toBeOnTheScreen();
+describe('pull to refresh on a profile', () => {
+  beforeEach(async () => {
+    fakeApi.onGet('/users/sam').reply(200, SAM_PROFILE);
+    await renderScreen('Person', { userId: SAM.id });
+  });
 
-  act(() => network.setConnected(true));
-  await advanceTimers();
+  async function pullToRefresh() {
+    fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+    await advanceTimers();
+  }
 
-  expect(screen.queryByRole('heading', { name: 'Sam' })).not.toBeOnTheScreen();
+  it('updates the follower count', async () => {
+    fakeApi.onGet('/users/sam').reply(200, { ...SAM_PROFILE, followerCount: 37 });
+
+    await pullToRefresh();
+
+    expect(screen.getByText('37')).toBeOnTheScreen();
+  });
+
+  it('replaces a profile that the server no longer shows', async () => {
+    fakeApi.onGet('/users/sam').reply(404);
+
+    await pullToRefresh();
+
+    expect(screen.getByText('This profile isn’t available')).toBeOnTheScreen();
+  });
 });

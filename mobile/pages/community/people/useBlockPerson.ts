@@ -3,15 +3,23 @@ import type { PublicUser } from '@exerta/domain/schemas/publicUser';
 import { blockPerson } from '@/api/people';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import { useToast } from '@/components/ui/Toast';
-import { useAccount } from '@/hooks/useAccount';
 
-/** Returns a function that asks to block a person, and resolves to whether they were blocked. */
-export function useBlockPerson(): (person: PublicUser) => Promise<boolean> {
-  const { api, queryClient } = useAccount();
+import { useRelationshipChange } from './useRelationshipChange';
+
+/** Returns a function that blocks the person after a confirmation. */
+export function useBlockPerson(
+  { id, displayName }: PublicUser,
+  onBlocked?: () => void,
+): () => Promise<void> {
   const requestConfirmation = useConfirmation();
-  const { showSuccess, showError } = useToast();
+  const { showSuccess } = useToast();
+  const block = useRelationshipChange(async (api, userId) => {
+    await blockPerson(api, userId);
+    showSuccess(`${displayName} is blocked.`);
+    onBlocked?.();
+  });
 
-  return async ({ id, displayName }) => {
+  return async () => {
     const isConfirmed = await requestConfirmation({
       icon: 'ban-outline',
       title: `Block ${displayName}?`,
@@ -20,16 +28,6 @@ export function useBlockPerson(): (person: PublicUser) => Promise<boolean> {
       confirmLabel: 'Block',
       isDestructive: true,
     });
-    if (!isConfirmed) return false;
-
-    try {
-      await blockPerson(api, id);
-    } catch (error) {
-      showError(error);
-      return false;
-    }
-    showSuccess(`${displayName} is blocked.`);
-    void queryClient.invalidateQueries();
-    return true;
+    if (isConfirmed) block.mutate(id);
   };
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { tv } from 'tailwind-variants';
 
@@ -15,19 +16,23 @@ interface CardListProps<Item> {
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
   emptyState: ReactNode;
+  header?: ReactElement;
   footer?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A paged list whose rows together form one card. */
 export function CardList<Item>({
   getKey,
   renderRow,
+  header,
   ...listProps
 }: CardListProps<Item>): ReactNode {
   const lastItem = listProps.list.data?.at(-1);
   return (
     <PagedList
       {...listProps}
+      ListHeaderComponent={header}
       skeletonHeight={64}
       keyExtractor={getKey}
       ItemSeparatorComponent={null}

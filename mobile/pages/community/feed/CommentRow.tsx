@@ -5,24 +5,26 @@ import { View } from 'react-native';
 
 import { SyncTag } from '@/components/SyncTag';
 import { Text } from '@/components/ui/Text';
-import { useDeleteComment } from '@/hooks/usePostMutations';
+import { useAccount } from '@/hooks/useAccount';
+import { enqueueCommentDelete } from '@/store/outbox/commentMutations';
 
 import { AuthorLink } from './AuthorLink';
 import { ContentMenu } from './ContentMenu';
 import { SyncFailureBanner } from './SyncFailureBanner';
 
-export function CommentCard({ comment, post }: { comment: Comment; post: Post }): ReactNode {
-  const { mutateAsync: deleteComment } = useDeleteComment(comment, post);
+export function CommentRow({ comment, post }: { comment: Comment; post: Post }): ReactNode {
+  const account = useAccount();
   return (
-    <View className="gap-1 rounded-card bg-card px-[18px] pb-3.5 pt-2.5">
+    <View className="px-2.5 pb-2.5 pt-1">
       <View className="flex-row items-center">
         <AuthorLink content={comment} avatarSize={32} />
         <SyncTag size="small" entityId={comment.id} />
         <ContentMenu
+          key={comment.id}
           author={comment.author}
           postId={post.id}
           commentId={comment.id}
-          onDelete={deleteComment}
+          onDelete={() => enqueueCommentDelete(account, comment, post)}
         />
       </View>
       <SyncFailureBanner entityId={comment.id} />

@@ -32,14 +32,14 @@ export function ComposerScreen(screenProps: ScreenProps<'Composer'>): ReactNode 
   const { showError } = useToast();
   const { mutate: publishDraft, isPending } = usePublishDraft();
   const editor = useDraftEditor();
-  const [wasRejected, setWasRejected] = useState(false);
+  const [hasFailedValidation, setHasFailedValidation] = useState(false);
   const { draft, editDraft } = editor;
   const characterCount = countCharacters(draft.text.trim());
   const isTooLong = characterCount > MAX_POST_LENGTH;
   const errorMessage = validateDraft(draft) ?? undefined;
 
   function submitDraft(): void {
-    setWasRejected(errorMessage !== undefined);
+    setHasFailedValidation(errorMessage !== undefined);
     if (errorMessage !== undefined) return;
     publishDraft(undefined, {
       onSuccess: () => openTab({ screen: 'Community', params: { section: 'feed' } }),
@@ -65,7 +65,8 @@ export function ComposerScreen(screenProps: ScreenProps<'Composer'>): ReactNode 
         <ScreenHeader
           title="New post"
           action={
-            !isDraftEmpty(draft) && (
+            !isDraftEmpty(draft) &&
+            !editor.isAddingPhotos && (
               <IconButton icon="trash-outline" label="Discard draft" onPress={confirmDiscard} />
             )
           }
@@ -88,7 +89,7 @@ export function ComposerScreen(screenProps: ScreenProps<'Composer'>): ReactNode 
           placeholder={draft.isQuestion ? 'What would you like to ask?' : 'How’s training going?'}
           value={draft.text}
           onChangeText={(text) => editDraft({ text })}
-          errorMessage={wasRejected || isTooLong ? errorMessage : undefined}
+          errorMessage={hasFailedValidation || isTooLong ? errorMessage : undefined}
         />
         <View className="-mt-1 flex-row justify-between gap-3 px-1">
           <Text variant="label" color="muted" className="shrink">
@@ -98,12 +99,9 @@ export function ComposerScreen(screenProps: ScreenProps<'Composer'>): ReactNode 
             {`${formatNumber(characterCount)} / ${formatNumber(MAX_POST_LENGTH)}`}
           </Text>
         </View>
-        <DraftPhotos editor={editor} />
-        <DraftWorkout
-          workoutId={draft.workoutId}
-          onChange={(workoutId) => editDraft({ workoutId })}
-        />
         <Card>
+          <DraftWorkout editor={editor} />
+          <DraftPhotos editor={editor} />
           <SwitchRow
             icon="help-circle"
             iconColor="violetText"

@@ -3,9 +3,9 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { Pressable } from '@/components/ui/Pressable';
 import { useServices } from '@/hooks/useRuntime';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
@@ -17,7 +17,7 @@ export function DraftPhotos({ editor }: { editor: DraftEditor }): ReactNode {
   const { draft, canAddPhoto, isAddingPhotos, addPhotos, removePhoto } = editor;
   const photoCount = draft.photos.length;
   return (
-    <Card>
+    <View className="gap-2.5">
       <ListRow
         icon="images"
         iconColor="zone1Text"
@@ -33,26 +33,24 @@ export function DraftPhotos({ editor }: { editor: DraftEditor }): ReactNode {
         onPress={canAddPhoto && !isAddingPhotos ? addPhotos : undefined}
       />
       {photoCount > 0 && (
-        <View className="flex-row flex-wrap justify-between gap-y-2">
+        <View className="flex-row gap-2">
           {draft.photos.map((photo, index) => (
-            <View
+            <Pressable
               key={photo.fileName}
-              className="aspect-square w-[48.7%] items-end overflow-hidden rounded-2xl bg-raised p-1.5">
+              aria-label={`Remove photo ${index + 1}`}
+              onPress={() => removePhoto(photo)}
+              className="h-20 max-w-28 flex-1 items-end overflow-hidden rounded-xl bg-raised p-1">
               <Image
-                accessible
-                alt={`Photo ${index + 1}`}
                 source={photoService.getPhotoUri(photo.fileName)}
                 style={StyleSheet.absoluteFill}
               />
-              <IconButton
-                icon="close"
-                label={`Remove photo ${index + 1}`}
-                onPress={() => removePhoto(photo)}
-              />
-            </View>
+              <View className="rounded-full bg-card p-1">
+                <Icon name="close" size={14} />
+              </View>
+            </Pressable>
           ))}
         </View>
       )}
-    </Card>
+    </View>
   );
 }

@@ -1,97 +1,75 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { WorkoutRow } from '@/components/WorkoutRow';
+import { WorkoutSheet } from '@/components/WorkoutSheet';
 import { useWorkout, useWorkoutList } from '@/hooks/useWorkouts';
 
-interface DraftWorkoutProps {
-  workoutId: string | null;
-  onChange: (workoutId: string | null) => void;
-}
+import type { DraftEditor } from './useDraftEditor';
 
-export function DraftWorkout({ workoutId, onChange }: DraftWorkoutProps): ReactNode {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function selectWorkout(selectedId: string): void {
-    setIsPickerOpen(false);
-    onChange(selectedId);
-  }
-
+export function DraftWorkout({ editor: { draft, editDraft } }: { editor: DraftEditor }): ReactNode {
+  const list = useWorkoutList();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Card>
-      {workoutId === null ? (
+    <>
+      {draft.workoutId === null ? (
         <ListRow
           icon="fitness"
           title="Attach a workout"
           subtitle="Heart rate stays private"
-          onPress={() => setIsPickerOpen(true)}
+          onPress={() => setIsSheetOpen(true)}
         />
       ) : (
-        <>
-          <AttachedWorkout workoutId={workoutId} onPress={() => setIsPickerOpen(true)} />
-          <Button
-            variant="raised"
-            size="small"
-            label="Remove workout"
-            onPress={() => onChange(null)}
-          />
-        </>
+        <AttachedWorkout
+          workoutId={draft.workoutId}
+          onPress={() => setIsSheetOpen(true)}
+          onRemove={() => editDraft({ workoutId: null })}
+        />
       )}
-      <Sheet title="Choose a workout" isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
-        <WorkoutChoices onSelect={selectWorkout} />
-      </Sheet>
-    </Card>
-  );
-}
-
-function AttachedWorkout({
-  workoutId,
-  onPress,
-}: {
-  workoutId: string;
-  onPress: () => void;
-}): ReactNode {
-  const { data: workout } = useWorkout(workoutId);
-  if (!workout) return <Text color="muted">This workout isn’t available.</Text>;
-  return (
-    <>
-      <WorkoutRow workout={workout} onPress={onPress} />
-      <Text variant="label" color="muted">
-        Followers see your effort and the shape of your route without its start and finish. Heart
-        rate, calories and notes stay private.
-      </Text>
+      <WorkoutSheet
+        list={list}
+        emptyMessage="No workouts yet. Record or log one, then share it here."
+        isOpen={isSheetOpen}
+        onSelect={(workout) => editDraft({ workoutId: workout.id })}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }
 
-function WorkoutChoices({ onSelect }: { onSelect: (workoutId: string) => void }): ReactNode {
-  const list = useWorkoutList();
+interface AttachedWorkoutProps {
+  workoutId: string;
+  onPress: () => void;
+  onRemove: () => void;
+}
+
+function AttachedWorkout({ workoutId, onPress, onRemove }: AttachedWorkoutProps): ReactNode {
+  const { data: workout } = useWorkout(workoutId);
   return (
-    <QueryContent query={list} skeletonHeights={[56, 56, 56]}>
-      {(workouts) => (
-        <View className="gap-5">
-          {workouts.length === 0 && (
-            <EmptyState
-              icon="fitness-outline"
-              title="No workouts yet"
-              message="Record or log a workout, then share it here."
-            />
-          )}
-          {workouts.map((workout) => (
-            <WorkoutRow key={workout.id} workout={workout} onPress={() => onSelect(workout.id)} />
-          ))}
-          {list.hasNextPage && (
-            <Button variant="raised" label="Show older workouts" onPress={list.loadNextPage} />
+    <View className="gap-2">
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          {workout ? (
+            <WorkoutRow workout={workout} onPress={onPress} />
+          ) : (
+            <Text color="muted">This workout isn’t available.</Text>
           )}
         </View>
-      )}
-    </QueryContent>
+        <IconButton
+          variant="plain"
+          icon="close"
+          label="Remove workout"
+          onPress={onRemove}
+          className="-mr-3"
+        />
+      </View>
+      <Text variant="label" color="muted">
+        Followers see your effort, pace and route shape, without its start and finish. Heart rate,
+        calories and notes stay private.
+      </Text>
+    </View>
   );
 }

@@ -5,11 +5,11 @@ const FIXED_COLORS = {
   black: '#000000',
   primary: '#49C5B6',
   /** Text and icons on `primary`, a zone fill or `violet`. */
-  onPrimary: '#12312C',
+  onPrimary: '#102C28',
   heroStart: '#14766A',
   heroEnd: '#12312C',
   /** Progress and confirmation on the hero gradient. */
-  heroAccent: '#8FE3C7',
+  heroAccent: '#BAF7E1',
   violet: '#BDA6FF',
   zone1: '#5AA9F5',
   zone2: '#45C97C',
@@ -25,17 +25,17 @@ export const LIGHT_COLORS = {
   raised: '#EDEDF1',
   border: '#E5E5EA',
   text: '#262729',
-  muted: '#66676B',
-  primaryText: '#14766A',
+  muted: '#646569',
+  primaryText: '#127065',
   violetText: '#6B3FD9',
-  success: '#1F7A36',
+  success: '#1E7534',
   warning: '#B23A00',
-  error: '#D70015',
-  zone1Text: '#1668B8',
+  error: '#C80014',
+  zone1Text: '#1565B3',
   zone2Text: '#1B7542',
   zone3Text: '#806200',
   zone4Text: '#A84A00',
-  zone5Text: '#C81E3A',
+  zone5Text: '#C21D38',
 };
 
 export type ThemeColors = typeof LIGHT_COLORS;
@@ -48,8 +48,8 @@ export const DARK_COLORS: ThemeColors = {
   raised: '#373941',
   border: '#3F4149',
   text: '#FAFAFA',
-  muted: '#A6A7AD',
-  primaryText: FIXED_COLORS.primary,
+  muted: '#AEAFB5',
+  primaryText: '#5FD6C7',
   violetText: FIXED_COLORS.violet,
   success: '#30D158',
   warning: '#FFB340',
@@ -58,7 +58,7 @@ export const DARK_COLORS: ThemeColors = {
   zone2Text: FIXED_COLORS.zone2,
   zone3Text: FIXED_COLORS.zone3,
   zone4Text: FIXED_COLORS.zone4,
-  zone5Text: '#FF7585',
+  zone5Text: '#FF7A89',
 };
 
 export function getZoneColor(zone: Zone): ColorName {
@@ -69,14 +69,13 @@ export function getZoneTextColor(zone: Zone): ColorName {
   return `zone${zone}Text`;
 }
 
+/** The opacities at which a text color becomes the background of a component. */
+export const TINT_OPACITIES = { tag: 0.1, banner: 0.14 } as const;
+
 /** Returns the `#RRGGBB` color `hex` with an `opacity` of 0 to 1. */
 export function applyOpacity(hex: string, opacity: number): string {
-  return (
-    hex +
-    Math.round(opacity * 255)
-      .toString(16)
-      .padStart(2, '0')
-  );
+  const alpha = Math.round(opacity * 255);
+  return hex + alpha.toString(16).padStart(2, '0');
 }
 
 /** A phone needs one font family per weight. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { applyOpacity, type ColorName } from '@/constants/theme';
+import { applyOpacity, TINT_OPACITIES, type ColorName } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 import { Icon, type IconName } from './Icon';
@@ -24,7 +24,7 @@ export function Banner({
   color = 'warning',
   action,
 }: BannerProps): ReactNode {
-  const backgroundColor = applyOpacity(useThemeColors()[color], 0.14);
+  const backgroundColor = applyOpacity(useThemeColors()[color], TINT_OPACITIES.banner);
   return (
     <View
       className="min-h-11 flex-row items-center gap-3 rounded-2xl px-4"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { applyOpacity, type ColorName } from '@/constants/theme';
+import { applyOpacity, TINT_OPACITIES, type ColorName } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 import { Icon, type IconName } from './Icon';
@@ -22,7 +22,7 @@ export function Tag({ label, color = 'text', icon, size = 'regular' }: TagProps)
   return (
     <View
       className={`flex-row items-center gap-1 rounded-full ${isSmall ? 'px-2 py-0.5' : 'px-2.5 py-[5px]'}`}
-      style={{ backgroundColor: applyOpacity(colors[color], 0.1) }}>
+      style={{ backgroundColor: applyOpacity(colors[color], TINT_OPACITIES.tag) }}>
       {icon && <Icon name={icon} size={isSmall ? 12 : 14} color={color} />}
       <Text variant={isSmall ? 'caption' : 'label'} weight="semibold" color={color}>
         {label}

@@ -5,10 +5,11 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SCREEN_PADDING } from '@/constants/theme';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 import { IconButton } from './IconButton';
@@ -17,37 +18,38 @@ import { Text } from './Text';
 export interface SheetProps {
   title: string;
   isOpen: boolean;
-  /** Called once the sheet has closed, whether the user or `isOpen` closed it. */
+  /** Called when the user closes the sheet. It must set `isOpen` to false. */
   onClose: () => void;
 }
 
 /** A bottom sheet as tall as its content. It renders outside its screen, so `useRoute` fails in it. */
-export function Sheet({
+export function Sheet({ isOpen, ...props }: PropsWithChildren<SheetProps>): ReactNode {
+  // BottomSheetModal ignores `present` while it closes, so each opening mounts a new one.
+  return isOpen && <OpenSheet {...props} />;
+}
+
+function OpenSheet({
   title,
-  isOpen,
   onClose,
   children,
-}: PropsWithChildren<SheetProps>): ReactNode {
+}: PropsWithChildren<Omit<SheetProps, 'isOpen'>>): ReactNode {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  useBackButton(onClose);
 
   useEffect(() => {
-    if (!isOpen) {
-      if (isPresentedRef.current) modalRef.current?.dismiss();
-      return;
-    }
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    isPresentedRef.current = true;
-    modalRef.current?.present();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current?.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen]);
+    modal?.present();
+    // The modal's portal keeps the content mounted during the closing animation.
+    return () => modal?.dismiss();
+  }, []);
+
+  function handleDismiss(): void {
+    const isMounted = modalRef.current !== null;
+    if (isMounted) onClose();
+  }
 
   return (
     <BottomSheetModal
@@ -61,27 +63,20 @@ export function Sheet({
       backdropComponent={SheetBackdrop}
       backgroundStyle={{ backgroundColor: colors.card, borderRadius: RADII.hero }}
       handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
-      onDismiss={() => {
-        isPresentedRef.current = false;
-        onClose();
-      }}>
+      onDismiss={handleDismiss}>
       <BottomSheetScrollView>
         <View
           role="dialog"
           aria-label={title}
           aria-modal
+          onAccessibilityEscape={onClose}
           className="gap-3 px-5"
           style={{ paddingBottom: insets.bottom + SCREEN_PADDING }}>
           <View className="flex-row items-center gap-3">
             <Text role="heading" variant="section" className="flex-1">
               {title}
             </Text>
-            <IconButton
-              variant="raised"
-              icon="close"
-              label="Close"
-              onPress={() => modalRef.current?.dismiss()}
-            />
+            <IconButton variant="raised" icon="close" label="Close" onPress={onClose} />
           </View>
           {children}
         </View>

@@ -1,18 +1,15 @@
 import { buildUser } from '@exerta/domain/test/builders';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { fakeApi } from '@/test/fakeApi';
+import { fillField, pressButton, pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 const newUser = { displayName: null, birthYear: null, weightKg: null, effectiveMaxHr: null };
 
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
-
 async function answerQuestion(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
+  await fillField(label, text);
   await pressButton('Continue');
 }
 
@@ -57,7 +54,7 @@ it('saves a weight in pounds as kilograms on a phone with US measurements', asyn
 it('names the weight limits in the chosen units', async () => {
   await openWeightStep();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Imperial' }));
+  await pressControl('radio', 'Imperial');
   await answerQuestion('Weight', '61');
 
   expect(await screen.findByRole('alert', { name: /66.2 and 661.3 lb/ })).toBeOnTheScreen();

@@ -1,13 +1,14 @@
 import type { Units } from '@exerta/domain/units';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useUpdateUser } from '@/hooks/useUser';
 
 import { SetupHeader } from './SetupHeader';
@@ -30,16 +31,13 @@ export function ProfileSetupScreen(): ReactNode {
     if (await form.trigger(question.field)) setStepIndex(stepIndex + 1);
   }
 
+  function openPreviousStep(): void {
+    setStepIndex(stepIndex - 1);
+  }
+
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  useBackButton(openPreviousStep, stepIndex > 0);
 
   return (
     <Screen
@@ -48,7 +46,7 @@ export function ProfileSetupScreen(): ReactNode {
         <SetupHeader
           stepIndex={stepIndex}
           stepCount={QUESTION_STEPS.length + 1}
-          onBack={() => setStepIndex(stepIndex - 1)}
+          onBack={openPreviousStep}
         />
       }
       footer={

@@ -5,11 +5,17 @@ import { getAppConfig } from '@/constants/appConfig';
 
 import { Button } from './ui/Button';
 import { Text } from './ui/Text';
+import { useToast } from './ui/Toast';
 
 /** Links to the terms and the privacy policy that the build configures, if any. */
 export function LegalLinks({ introduction }: { introduction?: string }): ReactNode {
+  const { showError } = useToast();
   const { termsUrl, privacyPolicyUrl } = getAppConfig();
-  if (termsUrl === undefined && privacyPolicyUrl === undefined) return null;
+  const links = [
+    { label: 'Terms of use', url: termsUrl },
+    { label: 'Privacy policy', url: privacyPolicyUrl },
+  ].flatMap(({ label, url }) => (url ? [{ label, url }] : []));
+  if (links.length === 0) return null;
   return (
     <View className="items-center">
       {introduction !== undefined && (
@@ -18,22 +24,15 @@ export function LegalLinks({ introduction }: { introduction?: string }): ReactNo
         </Text>
       )}
       <View className="flex-row flex-wrap justify-center">
-        {termsUrl !== undefined && (
+        {links.map(({ label, url }) => (
           <Button
+            key={label}
             variant="link"
             size="small"
-            label="Terms of use"
-            onPress={() => Linking.openURL(termsUrl)}
+            label={label}
+            onPress={() => Linking.openURL(url).catch(showError)}
           />
-        )}
-        {privacyPolicyUrl !== undefined && (
-          <Button
-            variant="link"
-            size="small"
-            label="Privacy policy"
-            onPress={() => Linking.openURL(privacyPolicyUrl)}
-          />
-        )}
+        ))}
       </View>
     </View>
   );

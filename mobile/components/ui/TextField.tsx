@@ -33,6 +33,7 @@ export function TextField({
   errorMessage,
   unit,
   secureTextEntry,
+  onFocus,
   onBlur,
   className = '',
   ...inputProps
@@ -65,7 +66,10 @@ export function TextField({
             fontFamily: FONT_FAMILIES.medium,
             fontSize: TEXT_STYLES.heading.fontSize,
           }}
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);

@@ -14,6 +14,6 @@ export async function verifyPassword(api: ApiClient, body: PasswordSignIn): Prom
   return (await api.post<Session>('/auth/password', body)).data;
 }
 
-export async function revokeToken(api: ApiClient): Promise<void> {
+export async function deleteToken(api: ApiClient): Promise<void> {
   await api.delete('/auth/token');
 }

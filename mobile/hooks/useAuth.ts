@@ -1,29 +1,40 @@
+import type { User } from '@exerta/domain/schemas/account';
 import type { CodeVerification, PasswordSignIn } from '@exerta/domain/schemas/auth';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { deleteUser } from '@/api/account';
-import { requestCode, revokeToken, verifyCode, verifyPassword } from '@/api/auth';
-import { deleteAllStoredPhotos } from '@/store/outbox/postPhotos';
+import { requestCode, verifyCode, verifyPassword } from '@/api/auth';
 
 import { useAccount } from './useAccount';
-import { useDiscardRecording, useRecorder } from './useRecorder';
+import { useRecorder } from './useRecorder';
 import { useRuntime } from './useRuntime';
+
+/** Sign-ins run one at a time, even when the user has left the screen of the first. */
+const SIGN_IN_SCOPE = { id: 'signIn' };
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
   const { anonymousApi } = useRuntime();
   return useMutation({ mutationFn: (email) => requestCode(anonymousApi, email) });
 }
 
-export function useCodeSignIn(): UseMutationResult<void, Error, CodeVerification> {
+export function useCodeSignIn(
+  onSuccess: (user: User) => void,
+): UseMutationResult<User, Error, CodeVerification> {
   const { anonymousApi, sessionManager } = useRuntime();
   return useMutation({
-    mutationFn: async (body) => sessionManager.startSession(await verifyCode(anonymousApi, body)),
+    scope: SIGN_IN_SCOPE,
+    async mutationFn(body) {
+      const session = await verifyCode(anonymousApi, body);
+      await sessionManager.startSession(session);
+      return session.user;
+    },
+    onSuccess,
   });
 }
 
 export function usePasswordSignIn(): UseMutationResult<void, Error, PasswordSignIn> {
   const { anonymousApi, sessionManager } = useRuntime();
   return useMutation({
+    scope: SIGN_IN_SCOPE,
     mutationFn: async (body) =>
       sessionManager.startSession(await verifyPassword(anonymousApi, body)),
   });
@@ -44,34 +55,14 @@ export function useChangePassword(): UseMutationResult<void, Error, Required<Cod
   });
 }
 
-/** The returned function does not wait for the server, so it also works offline. */
+/** Returns a function that signs out, also offline, and stores a workout in progress. */
 export function useSignOut(): () => Promise<void> {
   const { sessionManager } = useRuntime();
-  const { api } = useAccount();
   const recorder = useRecorder();
   return async () => {
-    revokeToken(api).catch((error) => console.warn('The server did not revoke the token', error));
-    await sessionManager.endSession();
+    await sessionManager.signOut();
     await recorder.suspendWorkout().catch(console.warn);
     // The recorder outlives the session, and offers a restored workout at the next sign-in.
     await recorder.restoreWorkout();
   };
-}
-
-/** Deletes the account on the server, and only then its records on this phone. */
-export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { sessionManager } = useRuntime();
-  const account = useAccount();
-  const discardRecording = useDiscardRecording();
-  return useMutation({
-    async mutationFn() {
-      await deleteUser(account.api);
-      await Promise.all([
-        discardRecording(),
-        deleteAllStoredPhotos(account),
-        account.storage.deletePermanently(),
-      ]).catch((error) => console.warn('Some local records were not deleted', error));
-      await sessionManager.endSession();
-    },
-  });
 }

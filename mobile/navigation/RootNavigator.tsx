@@ -24,7 +24,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactNode {
   const isSignedIn = session.status === 'signedIn';
   return (
     <AccountContext
-      key={isSignedIn ? session.account.userId : 'anonymous'}
+      key={isSignedIn ? session.account.userId : session.expiredEmail}
       value={isSignedIn ? session.account : null}>
       <QueryClientProvider client={isSignedIn ? session.account.queryClient : anonymousQueryClient}>
         <NavigationContainer

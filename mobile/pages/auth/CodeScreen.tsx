@@ -1,3 +1,4 @@
+import { isOnboarded } from '@exerta/domain/schemas/account';
 import { newPasswordSchema, signInCodeSchema } from '@exerta/domain/schemas/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { useToast } from '@/components/ui/Toast';
 import { useCodeSignIn } from '@/hooks/useAuth';
 import type { ScreenProps } from '@/navigation/stack';
 
@@ -21,13 +23,20 @@ const optionalPasswordSchema = z
 
 export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
   const { purpose, email } = route.params;
-  const signIn = useCodeSignIn();
+  const { showSuccess } = useToast();
+  const signIn = useCodeSignIn((user) => {
+    if (purpose === 'signUp' && isOnboarded(user)) {
+      showSuccess('You already have an account, so we signed you in.');
+    }
+  });
   const passwordSchema = purpose === 'resetPassword' ? newPasswordSchema : optionalPasswordSchema;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ code: signInCodeSchema, password: passwordSchema })),
     defaultValues: { code: '', password: '' },
   });
-  const submitForm = handleSubmit((values) => signIn.mutate({ email, ...values }));
+  const submitForm = handleSubmit((values) => {
+    if (!signIn.isPending) signIn.mutate({ email, ...values });
+  });
 
   return (
     <AuthLayout
@@ -56,7 +65,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
           control={control}
           name="password"
           label="Password (optional)"
-          hint="At least 8 characters. Leave it empty to sign in with a code each time."
+          hint="At least 8 characters. It replaces any earlier password. Leave it empty to sign in with a code each time."
           onSubmitEditing={submitForm}
         />
       )}

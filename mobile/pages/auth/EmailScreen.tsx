@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { getStatusCode } from '@/api/errors';
 import { LegalLinks } from '@/components/LegalLinks';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
@@ -28,9 +29,14 @@ export function EmailScreen({ navigation, route }: ScreenProps<'Email'>): ReactN
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email: route.params.email },
   });
-  const submitForm = handleSubmit(({ email }) =>
-    codeRequest.mutate(email, { onSuccess: () => navigation.navigate('Code', { purpose, email }) }),
-  );
+  const submitForm = handleSubmit(({ email }) => {
+    if (!codeRequest.isPending)
+      codeRequest.mutate(email, { onSuccess: () => openCodeScreen(email) });
+  });
+
+  function openCodeScreen(email: string): void {
+    navigation.navigate('Code', { purpose, email });
+  }
 
   return (
     <AuthLayout
@@ -48,6 +54,13 @@ export function EmailScreen({ navigation, route }: ScreenProps<'Email'>): ReactN
         onSubmitEditing={submitForm}
       />
       <ErrorBanner error={codeRequest.error} />
+      {getStatusCode(codeRequest.error) === 429 && (
+        <Button
+          variant="secondary"
+          label="Enter my latest code"
+          onPress={handleSubmit(({ email }) => openCodeScreen(email))}
+        />
+      )}
       <LegalLinks introduction="By continuing you agree to these:" />
     </AuthLayout>
   );

@@ -20,7 +20,9 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
     resolver: zodResolver(passwordSignInSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
-  const submitForm = handleSubmit((values) => signIn.mutate(values));
+  const submitForm = handleSubmit((values) => {
+    if (!signIn.isPending) signIn.mutate(values);
+  });
 
   function openEmailScreen(purpose: CodePurpose): void {
     navigation.navigate('Email', { purpose, email: getValues('email') });

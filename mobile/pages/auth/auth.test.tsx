@@ -1,36 +1,50 @@
 import { buildUser } from '@exerta/domain/test/builders';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fakeApi } from '@/test/fakeApi';
-import { renderApp, renderScreen, restartApp } from '@/test/renderApp';
+import { fillField, pressButton } from '@/test/interactions';
+import { advanceTimers, renderApp, renderScreen, restartApp } from '@/test/renderApp';
 
+const email = 'maya@example.com';
 const session = { token: 'token', user: buildUser({ timeZone: process.env.TZ }) };
+const newSession = { ...session, user: { ...session.user, displayName: null } };
 
-async function submitPassword(email, password) {
+async function submitPassword(emailText, password) {
   await renderScreen('SignIn', { expiredEmail: null }, { user: null });
-  await userEvent.paste(screen.getByLabelText('Email'), email);
-  await userEvent.paste(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fillField('Email', emailText);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+async function submitCode(purpose, code = '123456') {
+  await renderScreen('Code', { purpose, email }, { user: null });
+  await fillField('Code', code);
+  await pressButton('Continue');
+}
+
+async function pressReturnKey(label) {
+  fireEvent(screen.getByLabelText(label), 'submitEditing');
+  await advanceTimers();
 }
 
 it('explains an address that is not an email address', async () => {
   await submitPassword('maya', 'some password');
 
-  expect(await screen.findByRole('alert', { name: /like name@example.com/ })).toBeOnTheScreen();
+  expect(screen.getByRole('alert', { name: /like name@example.com/ })).toBeOnTheScreen();
 });
 
 it('keeps what was typed when the server refuses the password', async () => {
   fakeApi.onPost('/auth/password').reply(401, { code: 'wrong_credentials', message: 'Not right.' });
 
-  await submitPassword('maya@example.com', 'wrong password');
+  await submitPassword(email, 'wrong password');
 
-  expect(await screen.findByRole('alert', { name: 'Not right.' })).toBeOnTheScreen();
+  expect(screen.getByRole('alert', { name: 'Not right.' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('wrong password');
 });
 
 it('stays signed in after a restart', async () => {
   fakeApi.onPost('/auth/password').reply(200, session);
-  await submitPassword('maya@example.com', 'right password');
+  await submitPassword(email, 'right password');
 
   await restartApp();
 
@@ -38,13 +52,52 @@ it('stays signed in after a restart', async () => {
 });
 
 it('signs up with a pasted code and no password', async () => {
-  fakeApi.onPost('/auth/verify', { email: 'maya@example.com', code: '123456' }).reply(200, session);
-  await renderScreen('Code', { purpose: 'signUp', email: 'maya@example.com' }, { user: null });
+  fakeApi.onPost('/auth/verify', { email, code: '123456' }).reply(200, newSession);
 
-  await userEvent.paste(screen.getByLabelText('Code'), '123 456');
-  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await submitCode('signUp', '123 456');
 
-  expect(await screen.findByRole('heading', { name: 'Morning, Maya' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'What’s your name?' })).toBeOnTheScreen();
+});
+
+it('says that the account exists after a sign-up with its address', async () => {
+  fakeApi.onPost('/auth/verify').reply(200, session);
+
+  await submitCode('signUp');
+
+  expect(screen.getByText(/^You already have an account/)).toBeOnTheScreen();
+});
+
+it('says that the account is new after a sign-in with an unknown address', async () => {
+  fakeApi.onPost('/auth/verify').reply(200, newSession);
+
+  await submitCode('signIn');
+
+  expect(screen.getByText('New account for maya@example.com')).toBeOnTheScreen();
+});
+
+it.each([
+  ['SignIn', { expiredEmail: email }, 'Password', 'right password'],
+  ['Email', { purpose: 'signIn', email }, 'Email', email],
+  ['Code', { purpose: 'signIn', email }, 'Code', '123456'],
+])('ignores the return key while %s awaits a response', async (name, params, label, text) => {
+  fakeApi.onPost().reply(() => new Promise(() => undefined));
+  await renderScreen(name, params, { user: null });
+  await fillField(label, text);
+
+  await pressReturnKey(label);
+  await pressReturnKey(label);
+
+  expect(fakeApi.history.post).toHaveLength(1);
+});
+
+it('accepts an earlier code when the server refuses to send another', async () => {
+  fakeApi.onPost('/auth/code').reply(429, { code: 'too_many_attempts', message: 'Too many.' });
+  await renderScreen('Email', { purpose: 'signIn', email }, { user: null });
+  await pressButton('Send code');
+
+  await pressButton('Enter my latest code');
+
+  expect(screen.getByLabelText('Code')).toBeOnTheScreen();
 });
 
 it('returns to Sign in with the address filled in after a 401', async () => {
@@ -52,5 +105,5 @@ it('returns to Sign in with the address filled in after a 401', async () => {
 
   await renderApp();
 
-  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('maya@example.com');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');
 });

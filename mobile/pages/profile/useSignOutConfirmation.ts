@@ -1,6 +1,7 @@
 import { formatCount } from '@exerta/domain/format';
 
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
+import { useToast } from '@/components/ui/Toast';
 import { useSignOut } from '@/hooks/useAuth';
 import { useOutboxItems } from '@/hooks/useOutbox';
 import { useIsRecording } from '@/hooks/useRecorder';
@@ -8,6 +9,7 @@ import { useIsRecording } from '@/hooks/useRecorder';
 /** Returns a function that says what signing out interrupts, and signs out once confirmed. */
 export function useSignOutConfirmation(): () => Promise<void> {
   const requestConfirmation = useConfirmation();
+  const { showError } = useToast();
   const signOut = useSignOut();
   const warning = formatWarning(useIsRecording(), useOutboxItems().length);
   return async () => {
@@ -18,7 +20,7 @@ export function useSignOutConfirmation(): () => Promise<void> {
       confirmLabel: warning ? 'Sign out anyway' : 'Yes, sign out',
       isDestructive: warning !== '',
     });
-    if (isConfirmed) await signOut();
+    if (isConfirmed) await signOut().catch(showError);
   };
 }
 

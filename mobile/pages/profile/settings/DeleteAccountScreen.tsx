@@ -4,13 +4,14 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useToast } from '@/components/ui/Toast';
-import { useDeleteAccount } from '@/hooks/useAuth';
+import { useDeleteAccount } from '@/hooks/useDeleteAccount';
 import { useUser } from '@/hooks/useUser';
 
 const DELETED_DATA = [
@@ -23,9 +24,9 @@ const DELETED_DATA = [
 
 export function DeleteAccountScreen(): ReactNode {
   const { email } = useUser();
-  const { showSuccess, showError } = useToast();
+  const { showSuccess } = useToast();
   const requestConfirmation = useConfirmation();
-  const { mutateAsync: deleteAccount, isPending } = useDeleteAccount();
+  const deletion = useDeleteAccount(() => showSuccess('Your account has been deleted.'));
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
@@ -37,8 +38,7 @@ export function DeleteAccountScreen(): ReactNode {
       cancelLabel: 'Keep my account',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await deleteAccount().then(() => showSuccess('Your account has been deleted.'), showError);
+    if (isConfirmed) deletion.mutate();
   }
 
   return (
@@ -47,6 +47,7 @@ export function DeleteAccountScreen(): ReactNode {
       hasSyncBanner={false}
       footer={
         <>
+          <ErrorBanner error={deletion.error} />
           <SwitchRow
             title="I understand what I’ll lose"
             value={isAcknowledged}
@@ -56,7 +57,7 @@ export function DeleteAccountScreen(): ReactNode {
             variant="destructive"
             label="Delete my account"
             isDisabled={!isAcknowledged}
-            isLoading={isPending}
+            isLoading={deletion.isPending}
             onPress={confirmDeletion}
           />
         </>

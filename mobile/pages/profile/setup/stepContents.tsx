@@ -8,6 +8,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Logo } from '@/components/Logo';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -15,6 +16,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
+import { useSignedInUser } from '@/hooks/useUser';
 
 import { FigureField } from './FigureField';
 import { OptionCards } from './OptionCards';
@@ -31,15 +33,24 @@ export interface StepContentProps extends ProfileForm {
 }
 
 export function NameStep({ form, onSubmit }: StepContentProps): ReactNode {
+  const { email } = useSignedInUser();
   return (
-    <FormTextField
-      {...NAME_FIELD}
-      control={form.control}
-      name="displayName"
-      autoFocus
-      returnKeyType="next"
-      onSubmitEditing={onSubmit}
-    />
+    <>
+      <FormTextField
+        {...NAME_FIELD}
+        control={form.control}
+        name="displayName"
+        autoFocus
+        returnKeyType="next"
+        onSubmitEditing={onSubmit}
+      />
+      <Banner
+        icon="person-add"
+        color="primaryText"
+        title={`New account for ${email}`}
+        message="Already use Exerta? Sign out, then sign in with the address you used before."
+      />
+    </>
   );
 }
 

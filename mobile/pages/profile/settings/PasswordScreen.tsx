@@ -1,25 +1,25 @@
-import { newPasswordSchema, signInCodeSchema } from '@exerta/domain/schemas/auth';
+import { codeVerificationSchema } from '@exerta/domain/schemas/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Card } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Text } from '@/components/ui/Text';
 import { useChangePassword, useRequestCode } from '@/hooks/useAuth';
 import { useUser } from '@/hooks/useUser';
 import { CODE_FIELD, NEW_PASSWORD_FIELD } from '@/pages/auth/fieldProps';
 import { ResendCodeButton } from '@/pages/auth/ResendCodeButton';
 
+import { IntroCard } from './IntroCard';
 import { SettingsForm } from './SettingsForm';
 
-const passwordFormSchema = z.object({ code: signInCodeSchema, password: newPasswordSchema });
+const passwordFormSchema = codeVerificationSchema.omit({ email: true }).required();
 
 export function PasswordScreen(): ReactNode {
   const { email, hasPassword } = useUser();
@@ -37,12 +37,26 @@ export function PasswordScreen(): ReactNode {
         />
       }>
       <ScrollContent>
-        <EmptyState
+        <IntroCard
           icon="key"
           title={hasPassword ? 'Change your password' : 'Set a password'}
-          message={`We’ll email a code to ${email} to confirm it’s you. You’ll stay signed in here, and be signed out on other phones.`}
+          message="You’ll stay signed in here, and be signed out on other phones."
         />
         <ErrorBanner error={codeRequest.error} />
+        <Card title="Two steps">
+          <ListRow
+            icon="mail"
+            iconColor="zone1Text"
+            title="Confirm it’s you"
+            subtitle={`We’ll email a code to ${email}`}
+          />
+          <ListRow
+            icon="lock-closed"
+            iconColor="violetText"
+            title="Choose a password"
+            subtitle="At least 8 characters"
+          />
+        </Card>
       </ScrollContent>
     </Screen>
   );
@@ -60,7 +74,11 @@ function PasswordForm({ email }: { email: string }): ReactNode {
       form={form}
       onSave={(values) => changePassword({ email, ...values })}
       successMessage="Password saved.">
-      <Text color="muted">{`We sent a code to ${email}. It works for 10 minutes.`}</Text>
+      <IntroCard
+        icon="mail-open"
+        title="Check your email"
+        message={`We sent a code to ${email}. It works for 10 minutes.`}
+      />
       <FormTextField {...CODE_FIELD} control={form.control} name="code" autoFocus />
       <FormTextField {...NEW_PASSWORD_FIELD} control={form.control} name="password" />
       <ResendCodeButton email={email} />

@@ -6,10 +6,10 @@ import { z } from 'zod';
 
 import { Banner } from '@/components/ui/Banner';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/hooks/useSettings';
 import { useUser } from '@/hooks/useUser';
 
+import { IntroCard } from './IntroCard';
 import { SettingsForm } from './SettingsForm';
 import { getStrideField } from './strideField';
 
@@ -40,9 +40,11 @@ export function StrideScreen(): ReactNode {
       form={form}
       onSave={updateSettings}
       successMessage="Stride length saved.">
-      <Text color="muted">
-        Indoors there’s no GPS, so your distance is your steps times the length of one step.
-      </Text>
+      <IntroCard
+        icon="footsteps"
+        title="For indoor distance"
+        message="Without GPS, your distance is your steps times the length of one step."
+      />
       <FormTextField {...fieldProps} name="runningStrideM" label="Running" />
       <FormTextField {...fieldProps} name="walkingStrideM" label="Walking and hiking" />
       <Banner

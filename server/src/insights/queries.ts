@@ -118,7 +118,7 @@ function convertInsightRow(row: InsightRow, units: Units): Insight {
   const { id, userId, isRead, isStale } = row;
   const summary = reportSummarySchema.parse(row.summary);
   const tip = renderStoredTip(summary, units);
-  return { ...summary, id, userId, isRead, isStale, tipTitle: tip.title, tip: tip.text };
+  return { id, userId, ...summary, isRead, isStale, tipTitle: tip.title, tip: tip.text };
 }
 
 export async function markInsightRead(

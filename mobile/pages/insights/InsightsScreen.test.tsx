@@ -1,8 +1,9 @@
 import { buildWorkout } from '@exerta/domain/test/builders';
 import { buildInsights } from '@exerta/domain/test/insightBuilders';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi, stubRecentWorkouts } from '@/test/fakeApi';
+import { pressButton, pressControl } from '@/test/interactions';
 import { advanceTimers, renderApp, renderScreen, restartApp } from '@/test/renderApp';
 import { stubInsights } from '@/test/stubInsights';
 
@@ -13,12 +14,6 @@ function stubLastWeek() {
 
 function renderInsightsTab() {
   return renderScreen('Tabs', { screen: 'Insights' });
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers();
-  await advanceTimers();
 }
 
 it('says when the first report arrives', async () => {
@@ -63,8 +58,8 @@ it('removes the link on Home once the report has been opened', async () => {
   await renderApp();
   await advanceTimers();
 
-  await pressControl('button', /Your weekly report is ready/);
-  await pressControl('button', 'Back');
+  await pressButton(/Your weekly report is ready/);
+  await pressButton('Back');
 
   expect(screen.queryByText('Your weekly report is ready')).not.toBeOnTheScreen();
 });
@@ -77,7 +72,7 @@ it('opens a report that was already seen after an offline launch', async () => {
   await restartApp();
 
   await pressControl('tab', 'Insights');
-  await pressControl('button', /^28 Dec – 3 Jan/);
+  await pressButton(/^28 Dec – 3 Jan/);
 
   expect(screen.getByRole('heading', { name: 'Your starting point' })).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/stack';
 import { fakeApi } from '@/test/fakeApi';
+import { pressButton } from '@/test/interactions';
 import { advanceTimers, renderScreen } from '@/test/renderApp';
 import { stubInsights } from '@/test/stubInsights';
 
@@ -12,11 +13,6 @@ const LAST_WEEK = { weekStart: '2026-12-28' };
 async function renderReport(weeks, user = {}) {
   stubInsights(buildInsights(weeks));
   return renderScreen('InsightReport', LAST_WEEK, { user });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
 }
 
 it('says what history a card still needs', async () => {

@@ -17,16 +17,16 @@ export function buildListState<Item>(
   query: UseInfiniteQueryResult,
   items: Item[] | undefined,
 ): ListState<Item> {
-  const { error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
-  return {
-    data: items,
-    error,
-    refetch,
-    hasNextPage,
-    loadNextPage() {
-      if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
-    },
-  };
+  const { error, refetch, hasNextPage, isRefetching, fetchNextPage } = query;
+
+  // By default, `fetchNextPage` cancels a running refetch, which leaves the loaded pages stale.
+  async function loadNextPage(): Promise<void> {
+    if (!hasNextPage) return;
+    if (isRefetching) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { data: items, error, refetch, hasNextPage, loadNextPage: () => void loadNextPage() };
 }
 
 /** Describes a list that loads all of its items at once. */

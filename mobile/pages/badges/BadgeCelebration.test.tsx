@@ -16,6 +16,7 @@ function stubBadges(items) {
 /** Reconnecting refetches every query, as a synced workout does. */
 async function receiveBadges({ network }, badges) {
   stubBadges(badges);
+  act(() => network.setConnected(false));
   act(() => network.setConnected(true));
   await advanceTimers();
   await advanceTimers();

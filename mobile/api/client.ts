@@ -1,15 +1,24 @@
+import { KILOBYTE } from '@exerta/domain/byteSize';
+import { SECOND_MS } from '@exerta/domain/clock';
 import {
+  AxiosError,
   create as createAxios,
   isAxiosError,
   type AxiosInstance,
   type AxiosRequestConfig,
+  type AxiosResponse,
 } from 'axios';
 
 import { getApiBaseUrl } from '@/constants/appConfig';
 
 import { isNetworkError } from './errors';
 
-const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10 * SECOND_MS;
+
+// Upload progress counts the bytes that enter the system's send buffer, which then drains without
+// any event. These two assumptions, the second a 2G link, bound how long that takes.
+const SEND_BUFFER_BYTE_COUNT = 512 * KILOBYTE;
+const MIN_UPLOAD_BYTES_PER_SEC = 4 * KILOBYTE;
 
 export type ApiClient = AxiosInstance;
 
@@ -32,6 +41,7 @@ export function createApiClient({
     timeout: TIMEOUT_MS,
   });
   if (token) setApiToken(client, token);
+  client.interceptors.response.use(rejectNonJsonResponse);
   client.interceptors.response.use(
     (response) => {
       onRequestSettled(true);
@@ -48,6 +58,15 @@ export function createApiClient({
 
 export function setApiToken(api: ApiClient, token: string): void {
   api.defaults.headers.common.Authorization = `Bearer ${token}`;
+}
+
+/** The API sends JSON or no body. Other text, such as a captive portal's page, is a network error. */
+function rejectNonJsonResponse(response: AxiosResponse): AxiosResponse {
+  if (typeof response.data !== 'string' || response.data === '') return response;
+  throw new AxiosError(
+    `The response of ${response.config.url} is not JSON`,
+    AxiosError.ERR_NETWORK,
+  );
 }
 
 function isCurrentTokenRefused(api: ApiClient, error: unknown): boolean {
@@ -67,9 +86,10 @@ export async function postUpload<Result>(
 ): Promise<Result> {
   const controller = new AbortController();
   let timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
-  function restartTimer(): void {
+  function restartTimer({ loaded }: { loaded: number }): void {
+    const drainSec = Math.min(loaded, SEND_BUFFER_BYTE_COUNT) / MIN_UPLOAD_BYTES_PER_SEC;
     clearTimeout(timer);
-    timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+    timer = setTimeout(() => controller.abort(), drainSec * SECOND_MS + TIMEOUT_MS);
   }
 
   try {

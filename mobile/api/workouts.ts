@@ -1,5 +1,4 @@
-import type { LocalDate } from '@exerta/domain/localDate';
-import type { Page } from '@exerta/domain/schemas/common';
+import { localDateSchema, type Page } from '@exerta/domain/schemas/common';
 import type { SharedWorkoutDetail } from '@exerta/domain/schemas/sharedWorkout';
 import type { Timeline } from '@exerta/domain/schemas/timeline';
 import {
@@ -11,17 +10,21 @@ import {
   type WorkoutUpdate,
 } from '@exerta/domain/schemas/workout';
 import type { WorkoutUpload } from '@exerta/domain/schemas/workoutUpload';
+import { z } from 'zod';
 
 import type { Network } from '@/services/network';
 
 import { postUpload, type ApiClient } from './client';
 
-export type WorkoutFilter = Partial<Omit<WorkoutListQuery, 'cursor'>>;
+export type WorkoutFilter = Pick<WorkoutListQuery, 'type' | 'startDate' | 'endDate'>;
 
-export interface WorkoutPage extends Page<Workout> {
+export const workoutPageSchema = z.object({
+  items: z.array(workoutSchema),
+  nextCursor: z.string().nullable(),
   /** The date at which the next page continues. Local changes to `items` do not move it. */
-  cursorDate: LocalDate | null;
-}
+  cursorDate: localDateSchema.nullable(),
+});
+export type WorkoutPage = z.infer<typeof workoutPageSchema>;
 
 export const WORKOUT_KEYS = {
   all: ['workouts'],
@@ -67,15 +70,9 @@ export async function uploadWorkout(
   network: Network,
   upload: WorkoutUpload,
 ): Promise<Workout> {
-  const responseBody = await postUpload(
-    api,
-    '/workouts',
-    network.createGzipBody(JSON.stringify(upload)),
-    {
-      'Content-Type': 'application/json',
-      'Content-Encoding': 'gzip',
-    },
-  );
+  const body = network.createGzipBody(JSON.stringify(upload));
+  const headers = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
+  const responseBody = await postUpload(api, '/workouts', body, headers);
   // The phone's copy may be evicted after this, so a 200 from a proxy must not pass for the server's.
   return workoutSchema.parse(responseBody);
 }

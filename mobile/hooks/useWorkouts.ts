@@ -48,18 +48,10 @@ export interface WorkoutListState extends ListState<Workout> {
  * Only the unfiltered list is kept. A filtered list shows the matching part of it until the server
  * answers, so it works offline and is never older than the unfiltered one.
  */
-export function useWorkoutList({
-  type,
-  startDate,
-  endDate,
-  limit,
-}: WorkoutFilter = {}): WorkoutListState {
+export function useWorkoutList({ type, startDate, endDate }: WorkoutFilter = {}): WorkoutListState {
   const { api, queryClient } = useAccount();
   const mutations = usePendingWorkoutMutations();
-  const filter = useMemo(
-    () => ({ type, startDate, endDate, limit }),
-    [type, startDate, endDate, limit],
-  );
+  const filter = useMemo(() => ({ type, startDate, endDate }), [type, startDate, endDate]);
   const isFiltered = Object.values(filter).some((value) => value !== undefined);
   const query = useInfiniteQuery({
     queryKey: WORKOUT_KEYS.getList(filter),
@@ -79,6 +71,7 @@ export function useWorkoutList({
   const cursorDate = (pages ? pages.at(-1)?.cursorDate : workouts[0]?.localDate) ?? null;
   if (query.data) return { ...buildListState(query, workouts), cursorDate };
 
+  // Until the server answers, no match means "no workouts" only if the phone has all of them.
   const isComplete = pages !== undefined && cursorDate === null;
   return {
     ...buildListState(query, isComplete || workouts.length > 0 ? workouts : undefined),

@@ -5,10 +5,16 @@ import type { ApiClient } from '@/api/client';
 import type { Services } from '@/services';
 
 import { AccountStorage } from './AccountStorage';
-import { discardMutation, sendMutation, type Mutation } from './outbox/mutations';
+import {
+  discardMutation,
+  refetchDerivedData,
+  sendMutation,
+  type Mutation,
+} from './outbox/mutations';
 import { Outbox } from './outbox/Outbox';
 import { loadDraftStore, type DraftStore } from './postDraft';
-import { createQueryClient, startQueryPersistence } from './queryCache';
+import { createQueryClient } from './queryCache';
+import { startQueryPersistence } from './queryPersistence';
 import { loadSettingsStore, type SettingsStore } from './settings';
 
 /** Everything that belongs to the signed-in account. No part is shared with another account. */
@@ -36,6 +42,7 @@ export async function openAccount(
   const outbox = new Outbox<Mutation>(storage, {
     sendMutation: (mutation) => sendMutation(account, mutation),
     discardMutation: (mutation) => discardMutation(account, mutation),
+    onFlushed: (sentMutations) => refetchDerivedData(account, sentMutations),
   });
   const [settingsStore, draftStore, stopQueryPersistence] = await Promise.all([
     loadSettingsStore(storage),

@@ -33,6 +33,7 @@ async function openOutbox(userId = 'first-user') {
       sentMutations.push(mutation);
     },
     discardMutation: async () => undefined,
+    onFlushed: () => undefined,
   });
   await outbox.open();
   return outbox;
@@ -134,6 +135,17 @@ it('discards the direct and indirect dependents of a discarded create', async ()
 
   expect((await openOutbox()).items).toEqual([]);
   expect(sentMutations).toEqual([]);
+});
+
+it('sends a delete in place of the unsent items of its entity and its descendants', async () => {
+  errorsByMutation = { 'create A': buildResponseError(400) };
+  const outbox = await openOutbox();
+  await enqueueAll(outbox, ['create A', 'update A', 'create B A', 'create C B']);
+
+  await outbox.enqueueDelete({ mutation: 'delete A', entityId: 'A', parentIds: [] });
+  await outbox.flush();
+
+  expect(sentMutations).toEqual(['delete A']);
 });
 
 it('keeps the items of one account from another', async () => {

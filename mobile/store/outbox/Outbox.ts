@@ -32,6 +32,8 @@ export interface MutationHandler<Mutation> {
   sendMutation(mutation: Mutation): Promise<void>;
   /** Removes the local data that only this unsent mutation needed. */
   discardMutation(mutation: Mutation): Promise<void>;
+  /** Called at the end of each flush, with the mutations that the server acknowledged in it. */
+  onFlushed(sentMutations: Mutation[]): void;
 }
 
 /** One account's persistent, ordered queue of writes that the server has not acknowledged. */
@@ -68,10 +70,19 @@ export class Outbox<Mutation> {
 
   /** Resolves once `entry` is stored on the phone, and sends it in the background. */
   async enqueueMutation(entry: OutboxEntry<Mutation>): Promise<void> {
-    const item = { ...entry, id: randomUUID(), sequence: this.nextSequence, failureMessage: null };
-    this.nextSequence += 1;
-    await this.storage.writeJson(`outbox/${item.id}`, item);
-    this.setItems([...this.items, item]);
+    await this.addItem(entry);
+    void this.flush();
+  }
+
+  /**
+   * Enqueues a delete in place of the unsent items of its entity and its descendants.
+   * It is sent even after an unsent create, whose response may have been lost.
+   */
+  async enqueueDelete(entry: Omit<OutboxEntry<Mutation>, 'isCreate'>): Promise<void> {
+    const obsoleteItems = listEntityItems(this.items, entry.entityId);
+    await this.addItem({ ...entry, isCreate: false });
+    // The delete is stored first, so it undoes any item that a failure here leaves to be sent.
+    await this.discardItems(obsoleteItems).catch(console.warn);
     void this.flush();
   }
 
@@ -93,25 +104,30 @@ export class Outbox<Mutation> {
   async discardItem(itemId: string): Promise<void> {
     const item = this.items.find(({ id }) => id === itemId);
     if (!item) return;
-    if (item.isCreate) {
-      const dependents = this.items.filter((otherItem) => dependsOn(otherItem, item));
-      for (const dependent of dependents) await this.discardItem(dependent.id);
-    }
-    await this.removeItem(item.id);
-    await this.handler.discardMutation(item.mutation);
+    await this.discardItems(item.isCreate ? listEntityItems(this.items, item.entityId) : [item]);
     void this.flush();
+  }
+
+  /** Removes the newest first, so that none of `items` is unblocked and sent in between. */
+  private async discardItems(items: OutboxItem<Mutation>[]): Promise<void> {
+    for (const { id, mutation } of [...items].reverse()) {
+      await this.removeItem(id);
+      await this.handler.discardMutation(mutation);
+    }
   }
 
   private async runFlush(): Promise<void> {
     this.isFlushQueued = false;
     clearTimeout(this.retryTimer);
 
+    const sentMutations: Mutation[] = [];
     let needsRetry = false;
     for (const { id } of this.items) {
       const item = this.findSendableItem(id);
       if (!item) continue;
       try {
         await this.handler.sendMutation(item.mutation);
+        sentMutations.push(item.mutation);
         await this.removeItem(id);
       } catch (error) {
         if (getStatusCode(error) === 401) return;
@@ -122,14 +138,16 @@ export class Outbox<Mutation> {
       }
     }
 
-    if (needsRetry && this.isOpen) this.scheduleRetry();
+    if (!this.isOpen) return;
+    this.handler.onFlushed(sentMutations);
+    if (needsRetry) this.scheduleRetry();
     else this.retryDelayMs = FIRST_RETRY_DELAY_MS;
   }
 
   private findSendableItem(itemId: string): OutboxItem<Mutation> | null {
     const item = this.items.find(({ id }) => id === itemId);
     if (!this.isOpen || !item || item.failureMessage !== null) return null;
-    return this.items.some((otherItem) => dependsOn(item, otherItem)) ? null : item;
+    return isBlocked(item, this.items) ? null : item;
   }
 
   private scheduleRetry(): void {
@@ -144,6 +162,13 @@ export class Outbox<Mutation> {
     );
   }
 
+  private async addItem(entry: OutboxEntry<Mutation>): Promise<void> {
+    const item = { ...entry, id: randomUUID(), sequence: this.nextSequence, failureMessage: null };
+    this.nextSequence += 1;
+    await this.storage.writeJson(`outbox/${item.id}`, item);
+    this.setItems([...this.items, item]);
+  }
+
   private async removeItem(itemId: string): Promise<void> {
     await this.storage.removeItem(`outbox/${itemId}`);
     this.setItems(this.items.filter(({ id }) => id !== itemId));
@@ -154,9 +179,28 @@ export class Outbox<Mutation> {
   }
 }
 
-function dependsOn(item: OutboxItem<unknown>, otherItem: OutboxItem<unknown>): boolean {
-  return (
-    otherItem.sequence < item.sequence &&
-    [item.entityId, ...item.parentIds].includes(otherItem.entityId)
+/** True while one of `items` must be sent before `item`. */
+export function isBlocked(item: OutboxItem<unknown>, items: OutboxItem<unknown>[]): boolean {
+  return items.some(
+    ({ sequence, entityId }) => sequence < item.sequence && refersTo(item, entityId),
   );
+}
+
+/** Returns the items of `entityId` and its descendants, such as a workout's post and its comments. */
+function listEntityItems<Mutation>(
+  items: OutboxItem<Mutation>[],
+  entityId: string,
+): OutboxItem<Mutation>[] {
+  const entityIds = [entityId];
+  const entityItems = [];
+  for (const item of items) {
+    if (!entityIds.some((id) => refersTo(item, id))) continue;
+    entityItems.push(item);
+    if (item.isCreate) entityIds.push(item.entityId);
+  }
+  return entityItems;
+}
+
+function refersTo(item: OutboxItem<unknown>, entityId: string): boolean {
+  return item.entityId === entityId || item.parentIds.includes(entityId);
 }

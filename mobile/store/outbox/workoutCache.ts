@@ -3,6 +3,7 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import { WORKOUT_KEYS, type WorkoutFilter, type WorkoutPage } from '@/api/workouts';
 
+import { writeToCache } from '../queryCache';
 import type { WorkoutMutation } from './workoutMutations';
 
 export type WorkoutPages = InfiniteData<WorkoutPage>;
@@ -43,35 +44,38 @@ export function matchesFilter(
  * Applies an acknowledged mutation to the cached queries before it leaves the outbox, so screens
  * stay right even if the connection drops before they refetch. Readers filter and sort each list.
  */
-export async function applyToCachedWorkouts(
+export function applyToCachedWorkouts(
   queryClient: QueryClient,
   mutation: WorkoutMutation,
 ): Promise<void> {
-  // A response that is still in flight predates the mutation.
-  await queryClient.cancelQueries({ queryKey: WORKOUT_KEYS.all });
+  return writeToCache(queryClient, WORKOUT_KEYS.all, () => {
+    updateCachedSummary(queryClient, mutation);
+    queryClient.setQueryData<RecentActivity>(
+      WORKOUT_KEYS.recent,
+      (activity) =>
+        activity && { ...activity, workouts: applyWorkoutMutations(activity.workouts, [mutation]) },
+    );
+    queryClient.setQueriesData<WorkoutPages>(
+      { queryKey: WORKOUT_KEYS.lists },
+      (list) => list && { ...list, pages: applyToPages(list.pages, mutation) },
+    );
+  });
+}
 
+function updateCachedSummary(queryClient: QueryClient, mutation: WorkoutMutation): void {
   const cachedWorkout = findCachedWorkout(queryClient, mutation.workoutId);
   const [workout] = applyWorkoutMutations(cachedWorkout ? [cachedWorkout] : [], [mutation]);
-  const summaryKey = WORKOUT_KEYS.getSummary(mutation.workoutId);
-  if (workout) queryClient.setQueryData(summaryKey, workout);
-  else queryClient.removeQueries({ queryKey: summaryKey });
+  const queryKey = WORKOUT_KEYS.getSummary(mutation.workoutId);
+  if (workout) queryClient.setQueryData(queryKey, workout);
+  else queryClient.removeQueries({ queryKey });
+}
 
-  queryClient.setQueryData<RecentActivity>(
-    WORKOUT_KEYS.recent,
-    (activity) =>
-      activity && { ...activity, workouts: applyWorkoutMutations(activity.workouts, [mutation]) },
-  );
-  queryClient.setQueriesData<WorkoutPages>(
-    { queryKey: WORKOUT_KEYS.lists },
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page, pageIndex) =>
-          mutation.action === 'create' && pageIndex > 0
-            ? page
-            : { ...page, items: applyWorkoutMutations(page.items, [mutation]) },
-        ),
-      },
+/** A created workout goes on the first page only. */
+function applyToPages(pages: WorkoutPage[], mutation: WorkoutMutation): WorkoutPage[] {
+  return pages.map((page, pageIndex) =>
+    mutation.action === 'create' && pageIndex > 0
+      ? page
+      : { ...page, items: applyWorkoutMutations(page.items, [mutation]) },
   );
 }
 

@@ -1,8 +1,15 @@
 import { MEGABYTE } from '@exerta/domain/byteSize';
-import { buildManualUpload, buildSensorUpload, buildUser } from '@exerta/domain/test/builders';
+import {
+  buildManualUpload,
+  buildSensorUpload,
+  buildUser,
+  buildWorkout,
+} from '@exerta/domain/test/builders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryObserver } from '@tanstack/react-query';
 
 import { createApiClient } from '@/api/client';
+import { WORKOUT_KEYS } from '@/api/workouts';
 import { fakeApi } from '@/test/fakeApi';
 import { createFakeServices } from '@/test/fakeServices';
 import { failAllRequests, listUploads, stubWorkoutApi } from '@/test/fakeWorkoutApi';
@@ -104,14 +111,14 @@ it('queues a workout once when it is saved twice', async () => {
   expect(account.outbox.items).toHaveLength(1);
 });
 
-it('keeps a workout queued when a proxy answers 200', async () => {
+it('keeps retrying a workout when a proxy answers 200', async () => {
   fakeApi.resetHandlers();
   fakeApi.onPost('/workouts').reply(200, '<html>Sign in to the hotel network</html>');
 
   await enqueueWorkoutCreate(account, buildManualUpload());
   await account.outbox.flush();
 
-  expect(account.outbox.items).toHaveLength(1);
+  expect(account.outbox.items).toMatchObject([{ failureMessage: null }]);
 });
 
 it('gives a workout at 23:30 its local date', async () => {
@@ -151,4 +158,66 @@ it('never uploads a workout that was deleted offline', async () => {
   await account.outbox.flush();
 
   expect(fakeApi.history.map(({ method }) => method)).toEqual(['delete']);
+});
+
+it('keeps an unsent workout whose delete cannot be stored', async () => {
+  const workout = await enqueueWorkoutCreate(account, buildManualUpload());
+  jest.spyOn(account.storage, 'writeJson').mockRejectedValueOnce(new Error('Disk full'));
+
+  await expect(enqueueWorkoutDelete(account, workout)).rejects.toThrow('Disk full');
+
+  expect(account.outbox.items).toMatchObject([{ mutation: { action: 'create' } }]);
+});
+
+it('deletes a workout whose upload was in flight', async () => {
+  await restoreConnection();
+  fakeApi.onPost('/workouts').reply(async ({ data }) => {
+    const workout = buildWorkout(JSON.parse(data));
+    await enqueueWorkoutDelete(account, workout);
+    return [201, workout];
+  });
+
+  const { id } = await enqueueWorkoutCreate(account, buildManualUpload());
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(fakeApi.history.map(({ method }) => method)).toEqual(['post', 'delete']);
+  expect(findCachedWorkout(account.queryClient, id)).toBeUndefined();
+});
+
+it('still has a workout when the app is killed just after its upload', async () => {
+  account.queryClient.setQueryData(['starts the write throttle'], true);
+  await restoreConnection();
+  const workout = await enqueueWorkoutCreate(account, buildManualUpload());
+  await account.outbox.flush();
+
+  jest.clearAllTimers();
+  await reopenAccount();
+
+  expect(findCachedWorkout(account.queryClient, workout.id)).toEqual(workout);
+});
+
+it('caches an uploaded workout on the first page only', async () => {
+  const listKey = WORKOUT_KEYS.getList({});
+  account.queryClient.setQueryData(listKey, { pages: [{ items: [] }, { items: [] }] });
+  await restoreConnection();
+
+  const workout = await enqueueWorkoutCreate(account, buildManualUpload());
+  await account.outbox.flush();
+
+  const { pages } = account.queryClient.getQueryData(listKey);
+  expect(pages).toEqual([{ items: [workout] }, { items: [] }]);
+});
+
+it('refetches derived data once after 50 queued uploads', async () => {
+  const queryFn = jest.fn(async () => []);
+  const options = { queryKey: ['badges'], queryFn, initialData: [], staleTime: Infinity };
+  new QueryObserver(account.queryClient, options).subscribe(jest.fn());
+  for (let index = 0; index < 50; index += 1) {
+    await enqueueWorkoutCreate(account, buildManualUpload());
+  }
+  await restoreConnection();
+
+  await account.outbox.flush();
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
 });

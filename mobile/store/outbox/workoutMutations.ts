@@ -41,12 +41,12 @@ export async function enqueueWorkoutCreate(
   const { samples, laps, pauses, targets, ...fields } = upload;
   try {
     await writeTimeline(account.storage, workout.id, timeline);
-    await enqueueWorkoutMutation(account, `Workout “${workout.title}”`, {
-      resource: 'workout',
-      action: 'create',
-      workoutId: workout.id,
-      workout,
-      fields,
+    await account.outbox.enqueueMutation({
+      mutation: { resource: 'workout', action: 'create', workoutId: workout.id, workout, fields },
+      description: `Workout “${workout.title}”`,
+      entityId: workout.id,
+      isCreate: true,
+      parentIds: [],
     });
   } catch (error) {
     // Without an outbox item, nothing would ever evict the chunks that were written.
@@ -57,31 +57,25 @@ export async function enqueueWorkoutCreate(
 }
 
 export function enqueueWorkoutUpdate(
-  account: Account,
+  { outbox }: Account,
   workout: Workout,
   update: WorkoutUpdate,
 ): Promise<void> {
-  return enqueueWorkoutMutation(account, `Changes to “${workout.title}”`, {
-    resource: 'workout',
-    action: 'update',
-    workoutId: workout.id,
-    update,
+  return outbox.enqueueMutation({
+    mutation: { resource: 'workout', action: 'update', workoutId: workout.id, update },
+    description: `Changes to “${workout.title}”`,
+    entityId: workout.id,
+    isCreate: false,
+    parentIds: [],
   });
 }
 
-/**
- * Discards the workout's unsent posts and changes, so a refused one cannot block the delete. It is
- * sent even after a discarded create, whose response may have been lost.
- */
-export async function enqueueWorkoutDelete(account: Account, workout: Workout): Promise<void> {
-  const queuedItems = account.outbox.items.filter((item) =>
-    [item.entityId, ...item.parentIds].includes(workout.id),
-  );
-  for (const item of queuedItems) await account.outbox.discardItem(item.id);
-  await enqueueWorkoutMutation(account, `Deleting “${workout.title}”`, {
-    resource: 'workout',
-    action: 'delete',
-    workoutId: workout.id,
+export function enqueueWorkoutDelete({ outbox }: Account, workout: Workout): Promise<void> {
+  return outbox.enqueueDelete({
+    mutation: { resource: 'workout', action: 'delete', workoutId: workout.id },
+    description: `Deleting “${workout.title}”`,
+    entityId: workout.id,
+    parentIds: [],
   });
 }
 
@@ -104,8 +98,6 @@ export async function sendWorkoutMutation(
   }
   await applyToCachedWorkouts(queryClient, mutation);
   await applyToCachedPosts(queryClient, mutation);
-  // Streak, leaderboard, challenges, badges, posts and reports all derive from workouts.
-  void queryClient.invalidateQueries();
 }
 
 export async function discardWorkoutMutation(
@@ -126,19 +118,5 @@ async function sendWorkout(
     workoutId: fields.id,
     sampleCount: fields.durationSec,
     storedAt: services.clock.now(),
-  });
-}
-
-function enqueueWorkoutMutation(
-  { outbox }: Account,
-  description: string,
-  mutation: WorkoutMutation,
-): Promise<void> {
-  return outbox.enqueueMutation({
-    mutation,
-    description,
-    entityId: mutation.workoutId,
-    isCreate: mutation.action === 'create',
-    parentIds: [],
   });
 }

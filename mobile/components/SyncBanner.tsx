@@ -31,7 +31,7 @@ export function SyncBanner(): ReactNode {
   return (
     <Banner
       icon="cloud-offline"
-      message={`You’re offline. ${formatCount(items.length, 'change')} will sync later.`}
+      message={`You’re offline. ${formatCount(items.length, 'change')} to sync.`}
       action={action}
     />
   );

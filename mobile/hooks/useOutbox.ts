@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import type { Mutation } from '@/store/outbox/mutations';
 import type { OutboxItem } from '@/store/outbox/Outbox';
 
-import { buildSinglePageState, type ListState } from './queryState';
 import { useAccount } from './useAccount';
 
 export type SyncStatus = 'synced' | 'pending' | 'failed';
@@ -17,15 +16,5 @@ export function useSyncStatus(entityId: string): SyncStatus {
     const firstItem = items.find((item) => item.entityId === entityId);
     if (!firstItem) return 'synced';
     return firstItem.failureMessage === null ? 'pending' : 'failed';
-  });
-}
-
-/** Returns the outbox as a list whose refresh sends the waiting items. */
-export function useOutboxList(): ListState<OutboxItem<Mutation>> {
-  const { outbox } = useAccount();
-  return buildSinglePageState({
-    data: useOutboxItems(),
-    error: null,
-    refetch: () => outbox.flush(),
   });
 }

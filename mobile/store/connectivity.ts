@@ -2,11 +2,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Network } from '@/services/network';
 
-export type ConnectivityStore = StoreApi<{ isOnline: boolean }>;
+export type ConnectivityStore = StoreApi<{
+  /** Whether the phone has a network connection, which need not reach the server. */
+  isConnected: boolean;
+  /** False from a lost connection or an unanswered request until the server answers again. */
+  isOnline: boolean;
+}>;
 
-/** Holds the latest evidence: the phone's connection changing, or a request settling. */
 export function createConnectivityStore(network: Network): ConnectivityStore {
-  const store = createStore(() => ({ isOnline: true }));
-  network.watchConnection((isOnline) => store.setState({ isOnline }));
+  const store = createStore(() => ({ isConnected: true, isOnline: true }));
+  network.watchConnection((isConnected) =>
+    store.setState(({ isOnline }) => ({ isConnected, isOnline: isOnline && isConnected })),
+  );
   return store;
 }

@@ -7,32 +7,22 @@ import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { useToast } from '@/components/ui/Toast';
 import { useAccount } from '@/hooks/useAccount';
-import type { OutboxItem } from '@/store/outbox/Outbox';
+import { useOutboxItems } from '@/hooks/useOutbox';
+import { isBlocked, type OutboxItem } from '@/store/outbox/Outbox';
 
-export function SyncItemCard({ item }: { item: OutboxItem<unknown> }): ReactNode {
-  const { outbox } = useAccount();
-  const { showError } = useToast();
-  const requestConfirmation = useConfirmation();
+interface SyncItemCardProps {
+  item: OutboxItem<unknown>;
+}
 
-  async function discardItem(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash',
-      title: 'Discard this change?',
-      message:
-        'It is only on this phone. Discarding it also removes any change that depends on it.',
-      confirmLabel: 'Discard change',
-      isDestructive: true,
-    });
-    if (isConfirmed) await outbox.discardItem(item.id).catch(showError);
-  }
-
+export function SyncItemCard({ item }: SyncItemCardProps): ReactNode {
+  const isItemBlocked = isBlocked(item, useOutboxItems());
   if (item.failureMessage === null) {
     return (
       <Card>
         <ListRow
-          icon="cloud-upload"
+          icon={isItemBlocked ? 'time' : 'cloud-upload'}
           title={item.description}
-          subtitle="Safe on this phone. It will sync by itself."
+          subtitle={isItemBlocked ? 'Waiting for an earlier change' : 'Will sync by itself'}
         />
       </Card>
     );
@@ -45,21 +35,45 @@ export function SyncItemCard({ item }: { item: OutboxItem<unknown> }): ReactNode
         title={item.description}
         subtitle={item.failureMessage}
       />
-      <View className="flex-row gap-2">
-        <Button
-          size="small"
-          label="Retry"
-          onPress={() => outbox.retryItem(item.id)}
-          className="flex-1"
-        />
-        <Button
-          size="small"
-          variant="destructive"
-          label="Discard"
-          onPress={discardItem}
-          className="flex-1"
-        />
-      </View>
+      <FailureActions item={item} />
     </Card>
+  );
+}
+
+function FailureActions({ item }: SyncItemCardProps): ReactNode {
+  const { outbox } = useAccount();
+  const { showError } = useToast();
+  const requestConfirmation = useConfirmation();
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: 'trash',
+      title: item.isCreate ? 'Discard the only copy?' : 'Discard this change?',
+      message: item.isCreate
+        ? `${item.description} is only on this phone. It will be gone for good, with any change that is waiting for it.`
+        : 'Your account stays as it was before this change.',
+      confirmLabel: item.isCreate ? 'Discard for good' : 'Discard change',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (isConfirmed) await outbox.discardItem(item.id).catch(showError);
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        size="small"
+        label="Retry"
+        onPress={() => outbox.retryItem(item.id)}
+        className="flex-1"
+      />
+      <Button
+        size="small"
+        variant="destructive"
+        label="Discard"
+        onPress={confirmDiscard}
+        className="flex-1"
+      />
+    </View>
   );
 }

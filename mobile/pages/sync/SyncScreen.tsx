@@ -1,15 +1,23 @@
+import { formatCount } from '@exerta/domain/format';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { HeroCard } from '@/components/ui/HeroCard';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useOutboxList } from '@/hooks/useOutbox';
+import { Text } from '@/components/ui/Text';
+import { buildSinglePageState } from '@/hooks/queryState';
+import { useAccount } from '@/hooks/useAccount';
+import { useOutboxItems } from '@/hooks/useOutbox';
 
 import { SyncItemCard } from './SyncItemCard';
 
 export function SyncScreen(): ReactNode {
-  const list = useOutboxList();
+  const { outbox } = useAccount();
+  const items = useOutboxItems();
+  const list = buildSinglePageState({ data: items, error: null, refetch: () => outbox.flush() });
   return (
     <Screen header={<ScreenHeader title="Waiting to sync" />} hasSyncBanner={false}>
       <PagedList
@@ -17,6 +25,7 @@ export function SyncScreen(): ReactNode {
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <SyncItemCard item={item} />}
         skeletonHeight={80}
+        ListHeaderComponent={items.length > 0 ? <SyncSummary itemCount={items.length} /> : null}
         emptyState={
           <EmptyState
             icon="cloud-done-outline"
@@ -26,5 +35,21 @@ export function SyncScreen(): ReactNode {
         }
       />
     </Screen>
+  );
+}
+
+function SyncSummary({ itemCount }: { itemCount: number }): ReactNode {
+  return (
+    <View className="pb-3">
+      <HeroCard>
+        <Text role="heading" variant="section" color="white">
+          {formatCount(itemCount, 'change')} on this phone
+        </Text>
+        <Text color="white">
+          Exerta keeps every change until it reaches your account, even if you close the app or sign
+          out.
+        </Text>
+      </HeroCard>
+    </View>
   );
 }

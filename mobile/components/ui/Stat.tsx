@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { SCREEN_PADDING, TEXT_STYLES } from '@/constants/theme';
+
 import { Text } from './Text';
+
+const CARD_PADDING = 18;
+
+/** The mean character width of the widest figures, such as "40,000", relative to the font size. */
+const CHARACTER_WIDTH_EM = 0.65;
 
 export interface StatProps {
   label: string;
@@ -12,14 +19,20 @@ export interface StatProps {
 }
 
 /** A large figure with its unit, above its label. */
-export function Stat({ label, value, unit, isTabular }: StatProps): ReactNode {
+export function Stat({
+  label,
+  value,
+  unit,
+  isTabular,
+  fontSize = TEXT_STYLES.figure.fontSize,
+}: StatProps & { fontSize?: number }): ReactNode {
   return (
     <View
       accessible
       role="group"
       aria-label={unit ? `${label}: ${value} ${unit}` : `${label}: ${value}`}>
       <View className="flex-row flex-wrap items-baseline gap-x-0.5">
-        <Text variant="figure" isTabular={isTabular} numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="figure" isTabular={isTabular} style={{ fontSize }}>
           {value}
         </Text>
         {unit !== undefined && (
@@ -35,14 +48,22 @@ export function Stat({ label, value, unit, isTabular }: StatProps): ReactNode {
   );
 }
 
-/** Three columns of figures, or two with large system text. */
+/**
+ * The figures of a full-width card in three columns, or two with large system text. They share
+ * the largest font size at which the longest one fits its column.
+ */
 export function StatGrid({ stats }: { stats: StatProps[] }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = fontScale > 1.15 ? 2 : 3;
+  const columnWidth = (width - 2 * (SCREEN_PADDING + CARD_PADDING)) / columnCount;
+  const maxWidthEm = Math.max(...stats.map(({ value }) => value.length)) * CHARACTER_WIDTH_EM;
+  const figureScale = Math.min(fontScale, TEXT_STYLES.figure.maxScale);
+  const fontSize = Math.min(TEXT_STYLES.figure.fontSize, columnWidth / maxWidthEm / figureScale);
   return (
     <View className="flex-row flex-wrap gap-y-3">
       {stats.map((stat) => (
-        <View key={stat.label} className={fontScale > 1.15 ? 'w-1/2' : 'w-[33.3%]'}>
-          <Stat {...stat} />
+        <View key={stat.label} className={columnCount === 2 ? 'w-1/2' : 'w-[33.3%]'}>
+          <Stat {...stat} fontSize={fontSize} />
         </View>
       ))}
     </View>

@@ -28,6 +28,11 @@ export const ACTIVITIES: Record<ActivityType, Activity> = {
   other: { label: 'Other', noun: 'workout', isOnFoot: false },
 };
 
+export const ACTIVITY_OPTIONS = ACTIVITY_TYPES.map((type) => ({
+  value: type,
+  label: ACTIVITIES[type].label,
+}));
+
 export function getDayPeriod(localHour: number): 'Morning' | 'Afternoon' | 'Evening' | 'Night' {
   if (localHour < 4 || localHour >= 22) return 'Night';
   if (localHour < 12) return 'Morning';

@@ -1,4 +1,4 @@
-import { ACTIVITIES, ACTIVITY_TYPES, type ActivityType } from '@exerta/domain/activity';
+import { ACTIVITIES, ACTIVITY_OPTIONS, type ActivityType } from '@exerta/domain/activity';
 import type { Workout } from '@exerta/domain/schemas/workout';
 import { selectWorkoutToCompare } from '@exerta/domain/workout/comparison';
 import { groupWorkoutsByWeek, type HistoryWeek } from '@exerta/domain/workout/history';
@@ -16,10 +16,7 @@ import { useWorkoutList } from '@/hooks/useWorkouts';
 import { WeekHeader } from './WeekHeader';
 import { WorkoutCard } from './WorkoutCard';
 
-const TYPE_OPTIONS = [
-  { value: undefined, label: 'All' },
-  ...ACTIVITY_TYPES.map((type) => ({ value: type, label: ACTIVITIES[type].label })),
-];
+const TYPE_OPTIONS = [{ value: undefined, label: 'All' }, ...ACTIVITY_OPTIONS];
 
 export function HistoryScreen(): ReactNode {
   const navigation = useNavigation();

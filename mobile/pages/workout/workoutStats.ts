@@ -22,35 +22,45 @@ const LONG_DISTANCE_M = 100_000;
 /** The user's own workout, or another user's without its private fields. */
 export type ReviewedWorkout = SharedWorkout & Partial<Workout>;
 
-/**
- * Returns a workout's figures, most important first. A figure that is unknown is null, so an index
- * means the same figure for every workout.
- */
-export function listWorkoutStats(
+export type StatName =
+  | 'effortPoints'
+  | 'avgEffort'
+  | 'time'
+  | 'distance'
+  | 'speed'
+  | 'calories'
+  | 'maxEffort'
+  | 'avgHr'
+  | 'maxHr'
+  | 'elevGain'
+  | 'steps';
+
+/** Returns a workout's figures, most important first. A figure that is unknown is null. */
+export function buildWorkoutStats(
   workout: ReviewedWorkout,
   units: Units,
   samples: Sample[] = [],
-): (StatProps | null)[] {
+): Record<StatName, StatProps | null> {
   const { type, distanceM, elevGainM } = workout;
   const maxHr = findExtent(samples.map((sample) => sample.hr ?? null)).max;
-  return [
-    { label: 'Effort points', value: formatPoints(workout.effortPoints) },
-    { label: 'Avg effort', value: formatNumber(workout.avgEffort) },
-    { label: 'Time', value: formatElapsedTime(workout.durationSec) },
-    distanceM
+  return {
+    effortPoints: { label: 'Effort points', value: formatPoints(workout.effortPoints) },
+    avgEffort: { label: 'Avg effort', value: formatNumber(workout.avgEffort) },
+    time: { label: 'Time', value: formatElapsedTime(workout.durationSec) },
+    distance: distanceM
       ? {
           label: 'Distance',
           ...formatDistance(distanceM, units, distanceM < LONG_DISTANCE_M ? 2 : 1),
         }
       : null,
-    distanceM ? formatPaceOrSpeed(type, calculateAverageSpeed(workout), units) : null,
-    buildPositiveStat('Calories', workout.calories),
-    buildPositiveStat('Max effort', isEstimated(workout) ? null : workout.maxEffort),
-    buildPositiveStat('Avg heart rate', workout.avgHr, 'bpm'),
-    buildPositiveStat('Max heart rate', maxHr, 'bpm'),
-    elevGainM === null ? null : { label: 'Climb', ...formatElevation(elevGainM, units) },
-    buildPositiveStat('Steps', workout.steps),
-  ];
+    speed: distanceM ? formatPaceOrSpeed(type, calculateAverageSpeed(workout), units) : null,
+    calories: buildPositiveStat('Calories', workout.calories),
+    maxEffort: buildPositiveStat('Max effort', isEstimated(workout) ? null : workout.maxEffort),
+    avgHr: buildPositiveStat('Avg heart rate', workout.avgHr, 'bpm'),
+    maxHr: buildPositiveStat('Max heart rate', maxHr, 'bpm'),
+    elevGain: elevGainM === null ? null : { label: 'Climb', ...formatElevation(elevGainM, units) },
+    steps: buildPositiveStat('Steps', workout.steps),
+  };
 }
 
 function buildPositiveStat(label: string, value?: number | null, unit?: string): StatProps | null {

@@ -14,8 +14,19 @@ import { StatComparison } from './StatComparison';
 import { useComparison } from './useComparison';
 import { WorkoutSelector } from './WorkoutSelector';
 import { ZoneComparison } from './ZoneComparison';
+import type { StatName } from '../workoutStats';
 
 const SIDES = ['first', 'second'] as const;
+const HEADLINE_STATS: StatName[] = ['avgEffort', 'speed', 'calories'];
+const DETAIL_STATS: StatName[] = [
+  'effortPoints',
+  'time',
+  'distance',
+  'maxEffort',
+  'avgHr',
+  'elevGain',
+  'steps',
+];
 
 export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): ReactNode {
   const comparison = useComparison(route.params.workoutId);
@@ -47,8 +58,9 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
                   ))}
                 </View>
                 <ComparisonChart key={pair.first.id + pair.second.id} {...pair} />
-                <StatComparison {...pair} />
+                <StatComparison statNames={HEADLINE_STATS} {...pair} />
                 <ZoneComparison {...pair} />
+                <StatComparison title="Details" statNames={DETAIL_STATS} {...pair} />
               </>
             ) : (
               <EmptyState

@@ -9,15 +9,26 @@ import { useUser } from '@/hooks/useUser';
 
 import { LINE_STYLES } from './lineStyles';
 import type { WorkoutPair } from './useComparison';
-import { listWorkoutStats } from '../workoutStats';
+import { buildWorkoutStats, type StatName } from '../workoutStats';
 
-export function StatComparison({ first, second }: WorkoutPair): ReactNode {
+interface StatComparisonProps extends WorkoutPair {
+  title?: string;
+  statNames: StatName[];
+}
+
+export function StatComparison({
+  title,
+  statNames,
+  first,
+  second,
+}: StatComparisonProps): ReactNode {
   const { units } = useUser();
-  const secondStats = listWorkoutStats(second, units);
+  const firstStats = buildWorkoutStats(first, units);
+  const secondStats = buildWorkoutStats(second, units);
   return (
-    <Card>
-      {listWorkoutStats(first, units).map((firstStat, index) => (
-        <StatRow key={index} first={firstStat} second={secondStats[index] ?? null} />
+    <Card title={title}>
+      {statNames.map((name) => (
+        <StatRow key={name} first={firstStats[name]} second={secondStats[name]} />
       ))}
     </Card>
   );

@@ -1,15 +1,15 @@
-import type { ActivityType } from '@exerta/domain/activity';
+import { ACTIVITY_OPTIONS, type ActivityType } from '@exerta/domain/activity';
 import { formatDuration, formatPoints, MISSING_VALUE } from '@exerta/domain/format';
 import { DISTANCE_UNITS } from '@exerta/domain/units';
 import { hasDistance, type ManualLogPreview } from '@exerta/domain/workout/manualLog';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ActivityTypePicker } from '@/components/ActivityTypePicker';
 import { EffortSlider } from '@/components/EffortSlider';
 import { IndoorPicker } from '@/components/IndoorPicker';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
@@ -62,11 +62,32 @@ export function ManualLogScreen({ navigation }: ScreenProps<'ManualLog'>): React
         </>
       }>
       <ScrollContent>
-        <ActivityTypePicker value={values.type} onChange={changeType} />
-        <IndoorPicker
-          value={values.indoor}
-          onChange={(indoor) => setValue('indoor', indoor, CHANGE_OPTIONS)}
+        {/* One row of chips leaves a small phone room for the duration and the effort. */}
+        <ChipGroup
+          isScrollable
+          label="Activity"
+          options={ACTIVITY_OPTIONS}
+          value={values.type}
+          onChange={changeType}
         />
+        <Card className="flex-row">
+          <FormTextField
+            {...NUMBER_FIELD}
+            control={control}
+            name="hours"
+            label="Hours"
+            placeholder="0"
+            className="flex-1"
+          />
+          <FormTextField
+            {...NUMBER_FIELD}
+            control={control}
+            name="minutes"
+            label="Minutes"
+            placeholder="0"
+            className="flex-1"
+          />
+        </Card>
         <Card title="How hard was it?">
           <EffortSlider
             value={values.effort}
@@ -79,24 +100,6 @@ export function ManualLogScreen({ navigation }: ScreenProps<'ManualLog'>): React
             onChange={(time) => setValue('startTime', time, CHANGE_OPTIONS)}
             errorMessage={formState.errors.startTime?.message}
           />
-          <View className="flex-row gap-2">
-            <FormTextField
-              {...NUMBER_FIELD}
-              control={control}
-              name="hours"
-              label="Hours"
-              placeholder="0"
-              className="flex-1"
-            />
-            <FormTextField
-              {...NUMBER_FIELD}
-              control={control}
-              name="minutes"
-              label="Minutes"
-              placeholder="0"
-              className="flex-1"
-            />
-          </View>
           {hasDistance(values.type) && (
             <FormTextField
               {...NUMBER_FIELD}
@@ -108,6 +111,10 @@ export function ManualLogScreen({ navigation }: ScreenProps<'ManualLog'>): React
             />
           )}
         </Card>
+        <IndoorPicker
+          value={values.indoor}
+          onChange={(indoor) => setValue('indoor', indoor, CHANGE_OPTIONS)}
+        />
       </ScrollContent>
     </Screen>
   );

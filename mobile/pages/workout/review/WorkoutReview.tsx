@@ -13,7 +13,7 @@ import { LapsCard, SplitsCard } from './IntervalCards';
 import { TimelineCard } from './TimelineCard';
 import { TargetCard, ZonesCard } from './TimeShareCards';
 import { WorkoutHeading } from './WorkoutHeading';
-import { listWorkoutStats, type ReviewedWorkout } from '../workoutStats';
+import { buildWorkoutStats, type ReviewedWorkout } from '../workoutStats';
 
 export const REVIEW_SKELETON_HEIGHTS = [44, 144, 420];
 
@@ -33,7 +33,10 @@ export function WorkoutReview({ workout, timelineQuery }: WorkoutReviewProps): R
   const timeline = timelineQuery.data;
   const format = useMemo(() => ({ type: workout.type, units }), [workout.type, units]);
   const stats = useMemo(
-    () => listWorkoutStats(workout, units, timeline?.samples).filter((stat) => stat !== null),
+    () =>
+      Object.values(buildWorkoutStats(workout, units, timeline?.samples)).filter(
+        (stat) => stat !== null,
+      ),
     [workout, units, timeline],
   );
   const hasDetails = stats.length > MAX_LEADING_STAT_COUNT;

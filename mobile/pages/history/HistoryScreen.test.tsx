@@ -5,7 +5,7 @@ import { navigationRef } from '@/navigation/stack';
 import { fakeApi } from '@/test/fakeApi';
 import { failAllRequests, listUploads, stubWorkoutApi } from '@/test/fakeWorkoutApi';
 import { pressButton, pressControl } from '@/test/interactions';
-import { advanceTimers, renderApp, restartApp } from '@/test/renderApp';
+import { advanceTimers, renderApp, renderScreen, restartApp } from '@/test/renderApp';
 
 const RETRY_DELAY_MS = 20_000;
 
@@ -32,6 +32,16 @@ it('shows no total for a week that continues on an unloaded page', async () => {
 
   expect(screen.getAllByText('24.0 points')).toHaveLength(1);
   expect(screen.getByText('Totals show once the whole week has loaded')).toBeOnTheScreen();
+});
+
+it('lists an unsent workout on Home before Home’s figures have ever loaded', async () => {
+  failAllRequests();
+  await renderScreen('ManualLog');
+
+  await pressButton('Save workout');
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /Morning run/ })).toBeOnTheScreen();
 });
 
 describe('after an offline launch, with History never visited', () => {

@@ -40,10 +40,10 @@ export function HomeScreen(): ReactNode {
               {summary.hasWorkouts && <PushPromptCard />}
               <UnreadReportCard />
               <ActiveChallenges />
-              <RecentWorkouts />
             </>
           )}
         </QueryContent>
+        <RecentWorkouts />
       </ScrollContent>
     </Screen>
   );

@@ -25,7 +25,7 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 }
 
 /** Returns 0 for Monday through 6 for Sunday. */
-export function getWeekdayIndex(date: LocalDate): number {
+function getWeekdayIndex(date: LocalDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
 

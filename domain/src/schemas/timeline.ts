@@ -29,7 +29,7 @@ export const sampleSchema = z.object({
 export type Sample = z.infer<typeof sampleSchema>;
 
 /** Covers the samples with `startT` ≤ `t` < `endT`. `index` starts at 0. */
-export const lapSchema = z.object({
+const lapSchema = z.object({
   index: z.int().min(0).max(MAX_LAP_COUNT),
   startT: activeSecondSchema,
   endT: activeSecondSchema,
@@ -37,11 +37,11 @@ export const lapSchema = z.object({
 export type Lap = z.infer<typeof lapSchema>;
 
 /** Wall-clock seconds that passed between the samples `t` − 1 and `t`. */
-export const pauseSchema = z.object({ t: activeSecondSchema, durationSec: z.number().min(0) });
+const pauseSchema = z.object({ t: activeSecondSchema, durationSec: z.number().min(0) });
 export type Pause = z.infer<typeof pauseSchema>;
 
 /** The inclusive effort range to hold for the samples with `startT` ≤ `t` < `endT`. */
-export const targetIntervalSchema = z.object({
+const targetIntervalSchema = z.object({
   startT: activeSecondSchema,
   endT: activeSecondSchema,
   targetLow: effortSchema,

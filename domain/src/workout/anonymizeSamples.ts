@@ -1,6 +1,6 @@
-import { calculateDistanceM, METERS_PER_DEGREE, projectCoordinate, type Coordinate } from '../geo';
+import { calculateDistanceM, METERS_PER_DEGREE, projectCoordinate } from '../geo';
 import { roundTo, sumBy } from '../math';
-import { buildRouteShape, type RouteShape } from './routeShape';
+import { buildRouteShape, isLocated, type RouteShape } from './routeShape';
 import type { Sample, Timeline } from '../schemas/timeline';
 
 const PRIVACY_RADIUS_M = 200;
@@ -15,10 +15,6 @@ export function anonymizeSamples(samples: Sample[]): Sample[] {
 /** Returns the anonymized route that a post's card shows. */
 export function buildSharedRouteShape({ samples, pauses }: Timeline): RouteShape | null {
   return buildRouteShape({ samples: anonymizeSamples(samples), pauses }, CARD_ROUTE_POINT_COUNT);
-}
-
-function isLocated(sample: Sample): sample is Sample & Coordinate {
-  return typeof sample.lat === 'number' && typeof sample.lon === 'number';
 }
 
 function makeAltitudeRelative(samples: Sample[]): Sample[] {

@@ -48,7 +48,7 @@ export function findRoutePoint(samples: Sample[], t: number): RoutePoint | null 
   return origin && sample ? projectSample(sample, origin) : null;
 }
 
-function isLocated(sample: Sample): sample is LocatedSample {
+export function isLocated(sample: Sample): sample is LocatedSample {
   return typeof sample.lat === 'number' && typeof sample.lon === 'number';
 }
 

@@ -1,5 +1,5 @@
 import { buildManualUpload, buildWorkout } from '@exerta/domain/test/builders';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/stack';
 import { fakeApi } from '@/test/fakeApi';
@@ -7,6 +7,7 @@ import { failAllRequests, listUploads, stubWorkoutApi } from '@/test/fakeWorkout
 import { pressButton, pressControl } from '@/test/interactions';
 import { advanceTimers, renderApp, renderScreen, restartApp } from '@/test/renderApp';
 
+const RESPONSE_DELAY_MS = 1000;
 const RETRY_DELAY_MS = 20_000;
 
 async function openHistory() {
@@ -32,6 +33,29 @@ it('shows no total for a week that continues on an unloaded page', async () => {
 
   expect(screen.getAllByText('24.0 points')).toHaveLength(1);
   expect(screen.getByText('Totals show once the whole week has loaded')).toBeOnTheScreen();
+});
+
+it('finishes refreshing the cached page when the user reaches its end', async () => {
+  let title = 'Old title';
+  const workout = buildWorkout();
+  const olderPage = { items: [buildWorkout({ title: 'Older run' })], nextCursor: null };
+  fakeApi.onGet('/workouts').reply(async ({ params }) => {
+    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
+    return [
+      200,
+      params.cursor ? olderPage : { items: [{ ...workout, title }], nextCursor: 'next' },
+    ];
+  });
+  await renderApp();
+  await advanceTimers(RESPONSE_DELAY_MS);
+  title = 'New title';
+  await openHistory();
+
+  fireEvent(screen.getByText('Old title'), 'endReached');
+  await advanceTimers(3 * RESPONSE_DELAY_MS);
+
+  expect(screen.getByText('New title')).toBeOnTheScreen();
+  expect(screen.getByText('Older run')).toBeOnTheScreen();
 });
 
 it('lists an unsent workout on Home before Home’s figures have ever loaded', async () => {

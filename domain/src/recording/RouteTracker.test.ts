@@ -1,14 +1,22 @@
 import { expect, it } from 'vitest';
 
-import { buildEvents, buildFix, buildPause, trackEvents } from '../../test/recordingBuilders';
+import {
+  buildCoordinate,
+  buildEvents,
+  buildFix,
+  buildPause,
+  trackEvents,
+} from '../../test/recordingBuilders';
 
 function measureDistance(events, setup = {}) {
   return trackEvents(events, setup).getFigures().distanceM;
 }
 
-/** Returns 100 s at 3 m/s, with the fix of `wrongSecond` 5,000 km away. */
-function buildRun(wrongSecond = -1) {
-  return buildEvents(0, 100, (second) => buildFix(second === wrongSecond ? 5_000_000 : second * 3));
+/** Returns 100 s north at 3 m/s. The fixes that `isWrong` selects are `errorM` too far east. */
+function buildRun(isWrong = () => false, errorM = 5_000_000) {
+  return buildEvents(0, 100, (second) =>
+    buildFix(0, buildCoordinate(second * 3, isWrong(second) ? errorM : 0)),
+  );
 }
 
 it('sums the distance between fixes', () => {
@@ -20,21 +28,38 @@ it('adds no distance for movement during a pause', () => {
 });
 
 it('adds no distance for one fix thousands of kilometers away', () => {
-  expect(measureDistance(buildRun(50))).toBe(300);
+  expect(measureDistance(buildRun((second) => second === 50))).toBe(300);
 });
 
-it('measures the run after a wrong first fix', () => {
-  expect(measureDistance(buildRun(0))).toBe(297);
+it.each([50, 100, 150, 5_000_000])(
+  'adds no distance for a first fix that is %i m off',
+  (errorM) => {
+    expect(measureDistance(buildRun((second) => second === 0, errorM))).toBe(297);
+  },
+);
+
+it('adds no distance for a wrong first fix after a pause', () => {
+  const events = [...buildPause(20, 70), ...buildRun((second) => second === 70, 80)];
+
+  expect(measureDistance(events)).toBe(147);
 });
 
 it('leaves a wrong first fix off the map', () => {
-  expect(trackEvents(buildRun(0)).buildTimeline().samples[0].lat).toBeUndefined();
+  const { samples } = trackEvents(buildRun((second) => second === 0)).buildTimeline();
+
+  expect(samples[0].lat).toBeUndefined();
 });
 
-it('continues after a lasting shift in position without adding the shift', () => {
-  const events = buildEvents(0, 100, (second) => buildFix(second * 3 + (second < 50 ? 0 : 2000)));
+it.each([80, 2000])('continues after a lasting shift of %i m without adding it', (errorM) => {
+  expect(measureDistance(buildRun((second) => second >= 50, errorM))).toBe(297);
+});
 
-  expect(measureDistance(events)).toBe(297);
+it('keeps the distance of a receiver that stalls and then catches up', () => {
+  const events = buildEvents(0, 100, (second) =>
+    buildFix(second > 50 && second < 56 ? 150 : second * 3),
+  );
+
+  expect(measureDistance(events)).toBe(300);
 });
 
 it.each([

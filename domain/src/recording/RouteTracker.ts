@@ -2,6 +2,7 @@ import type { ActivityType } from '../activity';
 import { SECOND_MS } from '../clock';
 import { calculateDistanceM, type Coordinate } from '../geo';
 import { clamp } from '../math';
+import { MAX_ACCURACY_M } from './events';
 import type { TimedValue } from './timedValues';
 
 const MAX_SPEED_MPS = 12;
@@ -40,7 +41,9 @@ export class RouteTracker {
     if (!lastPoint || this.points.length === this.segmentStartIndex) {
       return this.acceptFix(fix, lastPoint?.value ?? 0);
     }
-    if (this.isJump(lastPoint, fix)) return this.rejectFix(fix);
+    if (this.isJump(lastPoint, fix) || this.continuesJump(lastPoint, fix)) {
+      return this.rejectFix(fix);
+    }
     return this.acceptFix(fix, lastPoint.value + calculateDistanceM(lastPoint, fix));
   }
 
@@ -68,8 +71,20 @@ export class RouteTracker {
   }
 
   private isJump(start: Fix | TrackPoint, end: Fix): boolean {
-    const durationSec = (end.activeMs - start.activeMs) / SECOND_MS;
-    return calculateDistanceM(start, end) > this.getMaxSpeedMps(end) * durationSec;
+    return calculateSpeedMps(start, end) > this.getMaxSpeedMps(end);
+  }
+
+  /**
+   * Given enough time, any jump falls below the speed limit. So `fix` is still part of a jump if it
+   * is easier to reach from the last rejected fix than from `lastPoint`.
+   */
+  private continuesJump(lastPoint: TrackPoint, fix: Fix): boolean {
+    const [firstRejectedFix] = this.rejectedFixes;
+    const lastRejectedFix = this.rejectedFixes.at(-1);
+    if (!firstRejectedFix || !lastRejectedFix) return false;
+    // A jump within the accuracy limit is a receiver that catches up with real movement.
+    if (calculateDistanceM(lastPoint, firstRejectedFix) <= MAX_ACCURACY_M) return false;
+    return calculateSpeedMps(lastRejectedFix, fix) < calculateSpeedMps(lastPoint, fix);
   }
 
   /** A descent on a bicycle exceeds `MAX_SPEED_MPS`, so the receiver's own speed can confirm it. */
@@ -77,4 +92,8 @@ export class RouteTracker {
     if (this.type !== 'cycle' || !speedMps) return MAX_SPEED_MPS;
     return clamp(speedMps * REPORTED_SPEED_TOLERANCE, MAX_SPEED_MPS, MAX_CONFIRMED_RIDE_SPEED_MPS);
   }
+}
+
+function calculateSpeedMps(start: Fix | TrackPoint, end: Fix): number {
+  return (calculateDistanceM(start, end) * SECOND_MS) / (end.activeMs - start.activeMs);
 }

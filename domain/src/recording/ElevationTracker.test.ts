@@ -19,7 +19,7 @@ function measureGain(events) {
 }
 
 function getClimbAltitudeM(second) {
-  return 500 + clamp(second * 0.1, 0, 300);
+  return 500 + clamp((second - 20) * 0.1, 0, 300);
 }
 
 it.each([
@@ -53,6 +53,10 @@ it.each([0, 50])('adds no gain for a wrong fix at second %d', (wrongSecond) => {
   );
 
   expect(measureGain(events)).toBe(0);
+});
+
+it('adds no gain for a first GPS altitude that is 20 m too low', () => {
+  expect(measureGain(buildGpsEvents(200, (second) => (second === 0 ? 80 : 100)))).toBe(0);
 });
 
 it('ignores GPS altitude while the barometer reports', () => {

@@ -12,6 +12,9 @@ const SMOOTHING_WINDOW_MS: Record<AltitudeSource, number> = {
 /** Android stops the barometer in the background, and GPS takes over after this long. */
 const BAROMETER_TIMEOUT_MS = 15 * SECOND_MS;
 
+/** The mean of the first few GPS altitudes is too noisy to measure a rise from. */
+const GPS_SETTLING_TIME_MS = 15 * SECOND_MS;
+
 const HYSTERESIS_M = 3;
 
 /** Smooths altitude and sums its rises. A rise counts in full once it exceeds `HYSTERESIS_M`. */
@@ -25,6 +28,7 @@ export class ElevationTracker {
   /** Joins the altitudes of one source to those of the previous one. */
   private sourceOffsetM = 0;
   private recentReadings: TimedValue[] = [];
+  private segmentStartActiveMs: number | null = null;
   /** The peak while `isClimbing`, otherwise the valley. */
   private extremeM: number | null = null;
   private isClimbing = false;
@@ -32,6 +36,7 @@ export class ElevationTracker {
   /** Makes the next altitude add no gain. */
   startSegment(): void {
     this.recentReadings = [];
+    this.segmentStartActiveMs = null;
     this.extremeM = null;
     this.isClimbing = false;
   }
@@ -53,7 +58,10 @@ export class ElevationTracker {
     ];
     const smoothedM = sumBy(this.recentReadings, ({ value }) => value) / this.recentReadings.length;
     this.points.push({ activeMs, value: smoothedM });
-    this.updateGain(smoothedM);
+
+    this.segmentStartActiveMs ??= activeMs;
+    const hasSettled = activeMs - this.segmentStartActiveMs >= GPS_SETTLING_TIME_MS;
+    if (source === 'barometer' || hasSettled) this.updateGain(smoothedM);
   }
 
   private updateGain(altitudeM: number): void {

@@ -30,6 +30,11 @@ export class ActiveTime {
     return this.elapsedMs >= this.currentInterval.endElapsedMs;
   }
 
+  /** 0 until the first resume. */
+  get resumeElapsedMs(): number {
+    return this.currentInterval.startElapsedMs;
+  }
+
   get isAtLimit(): boolean {
     return this.activeMs >= MAX_ACTIVE_MS;
   }

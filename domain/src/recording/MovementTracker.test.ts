@@ -34,6 +34,10 @@ it('counts no steps during a pause', () => {
   expect(trackEvents([...steps, ...buildPause(20, 70)]).getFigures().steps).toBe(100);
 });
 
+it('counts every step of a late reading that follows a pause', () => {
+  expect(trackEvents([...buildPause(10, 200), THOUSAND_STEPS]).getFigures().steps).toBe(1000);
+});
+
 it('spreads the distance of a gap between fixes over its seconds', () => {
   const tracker = trackEvents([buildEvent(0, buildFix(0)), buildEvent(4, buildFix(12))]);
 

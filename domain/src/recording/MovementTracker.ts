@@ -10,6 +10,9 @@ import { MAX_DISTANCE_M, MAX_STEP_COUNT, type Sample } from '../schemas/timeline
 
 const GPS_TIMEOUT_MS = 15 * SECOND_MS;
 
+/** While the app is visible, a step counter reports each step within this time. */
+const STEP_LATENCY_MS = 10 * SECOND_MS;
+
 /** About 1 m. More digits are noise that does not compress. */
 const COORDINATE_DECIMAL_COUNT = 5;
 
@@ -76,15 +79,11 @@ export class MovementTracker {
     this.elevation.addAltitude(source, getActiveMs(interval, elapsedMs), altitudeM);
   }
 
-  /** One reading can span a pause, so only the active share of its time counts. */
   addSteps(addedStepCount: number): void {
-    const { activeMs, elapsedMs, isPaused } = this.time;
     const lastPoint = this.stepPoints.at(-1) ?? this.appendStepPoint(0, 0);
-    const spanMs = elapsedMs - this.lastStepsElapsedMs;
-    const activeShare = spanMs === 0 ? Number(!isPaused) : (activeMs - lastPoint.activeMs) / spanMs;
-    this.lastStepsElapsedMs = elapsedMs;
-    const stepCount = lastPoint.value + addedStepCount * activeShare;
-    this.appendStepPoint(activeMs, Math.min(stepCount, MAX_STEP_COUNT));
+    const stepCount = lastPoint.value + addedStepCount * this.getActiveStepFraction(lastPoint);
+    this.lastStepsElapsedMs = this.time.elapsedMs;
+    this.appendStepPoint(this.time.activeMs, Math.min(stepCount, MAX_STEP_COUNT));
   }
 
   getFigures(): MovementFigures {
@@ -120,6 +119,16 @@ export class MovementTracker {
       steps: roundOptional(stepCounts[t], 0),
       distanceM: roundOptional(distances[t], 1),
     }));
+  }
+
+  /** Returns the fraction of the steps since `lastPoint` that were taken outside a pause. */
+  private getActiveStepFraction(lastPoint: TimedValue): number {
+    const { activeMs, elapsedMs, isPaused, resumeElapsedMs } = this.time;
+    // The app is visible at Resume, so the steps of the pause have been reported by now.
+    if (!isPaused && elapsedMs - resumeElapsedMs > STEP_LATENCY_MS) return 1;
+    const spanMs = elapsedMs - this.lastStepsElapsedMs;
+    if (spanMs === 0) return isPaused ? 0 : 1;
+    return (activeMs - lastPoint.activeMs) / spanMs;
   }
 
   private appendStepPoint(activeMs: number, stepCount: number): TimedValue {

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { buildEvent, buildPause, buildStep, trackEvents } from '../../test/recordingBuilders';
 
 const LAP = { kind: 'lap' };
+const NEXT_STEP = { kind: 'nextStep' };
 const PLAN_STEPS = [
   buildStep({ name: 'Warm-up', durationSec: 60, targetLow: 40, targetHigh: 55 }),
   buildStep({ name: 'Squats', reps: 12, targetLow: 60, targetHigh: 75 }),
@@ -18,9 +19,17 @@ it('divides the workout at each lap, in active seconds', () => {
 });
 
 it('counts a double tap as one lap', () => {
-  const tracker = trackEvents([buildEvent(30, LAP), buildEvent(30.2, LAP)], { endSecond: 40 });
+  const tracker = trackEvents([buildEvent(30.9, LAP), buildEvent(31.1, LAP)], { endSecond: 40 });
 
   expect(tracker.getFigures()).toMatchObject({ lapNumber: 2, lapDurationSec: 10, lastLapSec: 30 });
+});
+
+it('skips no step on a double tap', () => {
+  const events = [buildEvent(30, NEXT_STEP), buildEvent(30.2, NEXT_STEP)];
+
+  const tracker = trackEvents(events, { planSteps: [buildStep(), buildStep()] });
+
+  expect(tracker.getFigures().stepIndex).toBe(1);
 });
 
 it('stops dividing at 1,000 laps', () => {
@@ -42,7 +51,7 @@ it('does not run down a timed step during a pause', () => {
 });
 
 it('saves one lap and one target for each step, and no target after the plan', () => {
-  const events = [buildEvent(90, { kind: 'nextStep' })];
+  const events = [buildEvent(90, NEXT_STEP)];
 
   const timeline = trackEvents(events, { planSteps: PLAN_STEPS, endSecond: 100 }).buildTimeline();
 

@@ -10,6 +10,9 @@ import { getZone, type Zone } from '../zones';
 /** A zone or a target status is held once this many consecutive samples share it. */
 const HOLD_SAMPLE_COUNT = 10;
 
+/** A tap on Lap or Next this soon after the previous one is ignored. */
+const DOUBLE_TAP_MS = 700;
+
 export interface LiveFigures extends EffortFigures, MovementFigures, LapFigures {
   durationSec: number;
   isPaused: boolean;
@@ -26,6 +29,7 @@ export class WorkoutTracker {
   private readonly effort: EffortTracker;
   private readonly movement: MovementTracker;
   private readonly laps: LapTracker;
+  private lastLapActionElapsedMs = -Infinity;
 
   /** Applies `events` in order of time, so their order of arrival does not affect the result. */
   constructor({ setup, events }: Recording) {
@@ -77,9 +81,8 @@ export class WorkoutTracker {
         if (this.isPaused) this.effort.startSegment(event.elapsedMs);
         return this.time.endPause();
       case 'lap':
-        return this.laps.startLap(this.durationSec);
       case 'nextStep':
-        return this.laps.startNextStep(this.durationSec);
+        return this.applyLapAction(event.kind);
       case 'checkpoint':
         return;
     }
@@ -112,6 +115,13 @@ export class WorkoutTracker {
       pauses: this.time.getPauses(),
       targets: this.laps.buildTargets(this.durationSec),
     };
+  }
+
+  private applyLapAction(action: 'lap' | 'nextStep'): void {
+    if (this.elapsedMs - this.lastLapActionElapsedMs < DOUBLE_TAP_MS) return;
+    this.lastLapActionElapsedMs = this.elapsedMs;
+    if (action === 'lap') this.laps.startLap(this.durationSec);
+    else this.laps.startNextStep(this.durationSec);
   }
 
   private getHeldCategory<Category>(classifyEffort: (effort: number) => Category): Category | null {

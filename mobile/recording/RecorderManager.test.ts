@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@exerta/domain/clock';
+import { MINUTE_MS, SECOND_MS } from '@exerta/domain/clock';
 import { buildUser } from '@exerta/domain/test/builders';
 import { buildSetup } from '@exerta/domain/test/recordingBuilders';
 
@@ -42,6 +42,25 @@ it('stops the location updates of a killed process at launch', async () => {
   await flushPromises();
 
   expect(services.recording.location.hasBackgroundUpdates).toBe(false);
+});
+
+it('keeps the service of a workout that starts before the cleanup at launch has ended', async () => {
+  const services = createFakeServices();
+  const { backgroundExecution } = services.recording;
+  backgroundExecution.stopService = async () => {
+    await new Promise((resolve) => setTimeout(resolve, SECOND_MS));
+    backgroundExecution.isServiceRunning = false;
+  };
+  const runtime = createRuntime(services);
+  await flushPromises();
+  const { recorder } = await signIn(runtime, OWNER);
+
+  await Promise.all([
+    recorder.startWorkout(buildSetup()),
+    jest.advanceTimersByTimeAsync(SECOND_MS),
+  ]);
+
+  expect(backgroundExecution.isServiceRunning).toBe(true);
 });
 
 it('keeps recording between a 401 and the next sign-in', async () => {

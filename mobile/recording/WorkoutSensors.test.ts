@@ -34,6 +34,19 @@ it('stops everything when the workout is discarded while it is starting', async 
   expect(listActiveSensors(driver)).toEqual([]);
 });
 
+it('keeps the sensors of a workout that starts while the previous one is stopping', async () => {
+  const driver = new RecorderDriver();
+  const { recorder } = driver;
+
+  await Promise.all([
+    recorder.startWorkout(buildSetup()),
+    recorder.discardWorkout(),
+    recorder.startWorkout(buildSetup({ type: 'cycle' })),
+  ]);
+
+  expect(listActiveSensors(driver)).toEqual(['monitor', 'location', 'barometer', 'service']);
+});
+
 it('converts the pedometer’s running total to steps', async () => {
   const driver = await startRecording();
 

@@ -3,11 +3,15 @@ import { HEART_RATE_HOLD_SEC } from '@exerta/domain/recording/EffortTracker';
 import type { SensorReading } from '@exerta/domain/recording/events';
 import type { WorkoutOptions } from '@exerta/domain/recording/setup';
 
+import { createSerialQueue } from '@/helper/serialQueue';
 import type { RecordingServices } from '@/services/recordingServices';
 import type { Unsubscribe } from '@/services/subscription';
 
 /** An app that is still running notices the loss first, and cancels the notification. */
 const LOSS_NOTIFICATION_DELAY_SEC = HEART_RATE_HOLD_SEC + 2;
+
+/** The process has one background service, so a late stop must not end the next workout's. */
+const enqueueBackgroundOperation = createSerialQueue();
 
 export type SensorFailure = 'background' | 'location';
 
@@ -32,7 +36,7 @@ export class WorkoutSensors {
     if (ACTIVITIES[type].isOnFoot) this.subscriptions.push(this.watchSteps());
     // Indoors, doors and ventilation change the pressure more than climbing does.
     if (!indoor) this.subscriptions.push(this.watchAltitude());
-    this.startPromise = this.startBackgroundWork(usesLocation);
+    this.startPromise = enqueueBackgroundOperation(() => this.startBackgroundWork(usesLocation));
   }
 
   /** Replaces the watched monitor. Null watches none. */
@@ -50,7 +54,6 @@ export class WorkoutSensors {
   async stopSensors(): Promise<void> {
     this.watchMonitor(null);
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
-    await this.startPromise;
     await stopBackgroundWork(this.services);
   }
 
@@ -100,9 +103,11 @@ export class WorkoutSensors {
 }
 
 /** Also stops what a killed process left running. Never rejects. */
-export async function stopBackgroundWork(services: RecordingServices): Promise<void> {
-  await Promise.all([
-    services.location.stopBackgroundUpdates().catch(console.warn),
-    services.backgroundExecution.stopService().catch(console.warn),
-  ]);
+export function stopBackgroundWork(services: RecordingServices): Promise<void> {
+  return enqueueBackgroundOperation(async () => {
+    await Promise.all([
+      services.location.stopBackgroundUpdates().catch(console.warn),
+      services.backgroundExecution.stopService().catch(console.warn),
+    ]);
+  });
 }

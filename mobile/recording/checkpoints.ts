@@ -1,6 +1,7 @@
 import type { Recording, RecordingEvent } from '@exerta/domain/recording/events';
 import type { RecordingSetup } from '@exerta/domain/recording/setup';
 
+import { createSerialQueue } from '@/helper/serialQueue';
 import type { AccountStorage } from '@/store/AccountStorage';
 
 /** About 40 KB, or two minutes with every sensor. */
@@ -19,14 +20,15 @@ interface EventChunk {
 
 /**
  * Stores a growing recording. Each checkpoint adds one small key with the new events. Full blocks
- * then replace those keys, because iOS rewrites its list of all keys on every write.
+ * then replace those keys, because for every new key iOS rewrites a manifest that holds all keys
+ * and all values of up to 1,024 characters (RNCAsyncStorage.mm).
  */
 export class CheckpointWriter {
   private readonly eventPrefix: string;
   private isSetupStored = false;
   private storedEventCount: number;
   private mergedEventCount: number;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly enqueueOperation = createSerialQueue();
 
   /** The events that `recording` has at this time must already be in `storage`. */
   constructor(
@@ -49,12 +51,6 @@ export class CheckpointWriter {
       await this.storage.removeAll(SETUP_PREFIX + this.recording.setup.workoutId);
       await this.storage.removeAll(this.eventPrefix);
     });
-  }
-
-  private enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
   }
 
   private async writeNewEvents(): Promise<void> {

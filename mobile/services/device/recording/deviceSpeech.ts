@@ -8,12 +8,15 @@ import {
 import * as ExpoSpeech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import { createSerialQueue } from '@/helper/serialQueue';
+
 import type { Speech } from '../../speech';
 
 /** Android's speech engine calls nothing back once the app has been swiped away (SpeechModule.kt). */
 const UTTERANCE_TIMEOUT_MS = 20 * SECOND_MS;
 
-let latestUtterance = Promise.resolve();
+/** Keeps an interrupted utterance from deactivating the audio of its successor. */
+const enqueueUtterance = createSerialQueue();
 let latestController: AbortController | undefined;
 let silencePlayer: AudioPlayer | undefined;
 
@@ -22,11 +25,7 @@ export const deviceSpeech: Speech = {
     latestController?.abort();
     latestController = new AbortController();
     const { signal } = latestController;
-    // In sequence, so that an interrupted utterance cannot deactivate its successor's audio.
-    latestUtterance = latestUtterance
-      .then(() => speakWithDucking(text, signal))
-      .catch(console.warn);
-    return latestUtterance;
+    return enqueueUtterance(() => speakWithDucking(text, signal)).catch(console.warn);
   },
 
   stopSpeaking: () => latestController?.abort(),

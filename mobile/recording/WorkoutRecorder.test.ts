@@ -110,6 +110,16 @@ it('counts the time between a kill and Resume as a pause', async () => {
   });
 });
 
+it('does not show the heart rate from before a kill as current', async () => {
+  const driver = await startRecording();
+  await driver.recordSeconds(40);
+  await driver.killAndRestore();
+
+  driver.recorder.recoverWorkout(0);
+
+  expect(driver.workout.figures).toMatchObject({ hr: null, effort: null });
+});
+
 it('ends a recovered workout at the time that the user gives', async () => {
   const driver = await startRecording({ indoor: true, usesLocation: false });
   driver.clock.advanceTime(90 * MINUTE_MS);

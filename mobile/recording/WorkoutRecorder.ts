@@ -18,6 +18,9 @@ const CHECKPOINT_INTERVAL_MS = 5 * SECOND_MS;
 /** Shorter than a second, so that the displayed time skips none. */
 const TICK_INTERVAL_MS = 250;
 
+/** Without sensors no time passes in the log, so its last heart rate would never expire. */
+const NO_HEART_RATE = { hr: null, effort: null, monitorStatus: 'searching' } as const;
+
 interface OpenWorkout {
   log: EventLog;
   writer: CheckpointWriter;
@@ -208,7 +211,7 @@ export class WorkoutRecorder {
     this.store.setState({
       workout: workout && {
         setup: workout.log.setup,
-        figures: workout.log.tracker.getFigures(),
+        figures: { ...workout.log.tracker.getFigures(), ...(!this.sensors && NO_HEART_RATE) },
         timeMs: workout.log.lastTimeMs,
         hasMonitor: this.monitorId !== null,
         failures: [...workout.failures],

@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 
 import { networkStore, setOffline } from '../simulation';
 import { ClockControls } from './ClockControls';
-import { AccessControls, MonitorControls } from './SensorControls';
+import { AccessControls, MonitorControls, MovementControl } from './SensorControls';
 import { SpokenPrompts } from './SpokenPrompts';
 
 export function DevPanel(): ReactNode {
@@ -47,6 +47,7 @@ export function DevPanel(): ReactNode {
         <SwitchRow title="Offline" value={isOffline} onChange={setOffline} />
         <MonitorControls />
         <ClockControls />
+        <MovementControl />
         <AccessControls />
         <SpokenPrompts />
       </ScrollView>

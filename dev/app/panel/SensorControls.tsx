@@ -10,6 +10,12 @@ import { useStore } from 'zustand';
 
 import { sensorStore, type SensorState } from '../standIns/recording/sensorStore';
 
+const MOVEMENT_OPTIONS = [
+  { value: 'run', label: 'Running' },
+  { value: 'walk', label: 'Walking' },
+  { value: 'cycle', label: 'Cycling' },
+] as const;
+
 const BLUETOOTH_OPTIONS = [
   { value: 'ready', label: 'On' },
   { value: 'off', label: 'Off' },
@@ -49,6 +55,18 @@ export function MonitorControls(): ReactNode {
         onChangeText={(text) => sensorStore.setState({ fixedHr: parseDecimal(text) })}
       />
     </>
+  );
+}
+
+export function MovementControl(): ReactNode {
+  const state = useStore(sensorStore);
+  return (
+    <LabeledChips
+      label="Speed of the next workout"
+      options={MOVEMENT_OPTIONS}
+      value={state.movementType}
+      onChange={(movementType) => sensorStore.setState({ movementType })}
+    />
   );
 }
 

@@ -5,8 +5,10 @@ import type { Unsubscribe } from '@exerta/mobile/services/subscription';
 import { createStore } from 'zustand/vanilla';
 
 export interface SensorState {
+  /** Sets the speed and cadence of the next workout. */
+  movementType: 'run' | 'walk' | 'cycle';
   isMonitorOn: boolean;
-  /** Null lets the heart rate follow the simulated interval run. */
+  /** Null lets the heart rate follow the simulated intervals. */
   fixedHr: number | null;
   bluetoothStatus: BluetoothStatus;
   locationAccess: LocationAccess;
@@ -21,6 +23,7 @@ export const FULL_ACCESS = {
 
 /** What the simulation panel controls. */
 export const sensorStore = createStore<SensorState>(() => ({
+  movementType: 'run',
   isMonitorOn: true,
   fixedHr: null,
   ...FULL_ACCESS,

@@ -2,7 +2,7 @@ import type { LocationFix, LocationProvider } from '@exerta/mobile/services/loca
 import type { Unsubscribe } from '@exerta/mobile/services/subscription';
 
 import { sensorStore } from './sensorStore';
-import { subscribeToRun } from './simulatedRun';
+import { subscribeToWorkout } from './simulatedWorkout';
 
 let stopUpdates: Unsubscribe | undefined;
 
@@ -27,7 +27,7 @@ export const simulatedLocation: LocationProvider = {
 };
 
 function watchFixes(listener: (fix: LocationFix) => void): Unsubscribe {
-  return subscribeToRun(({ lat = null, lon = null, altM = null }, timeMs) => {
+  return subscribeToWorkout(({ lat = null, lon = null, altM = null }, timeMs) => {
     const hasAccess = sensorStore.getState().locationAccess === 'granted';
     if (!hasAccess || lat === null || lon === null) return;
     listener({ timeMs, lat, lon, accuracyM: 5, speedMps: null, altitudeM: altM });

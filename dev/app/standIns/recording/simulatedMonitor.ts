@@ -1,7 +1,7 @@
 import { DISCONNECTED, type HeartRateMonitor } from '@exerta/mobile/services/heartRateMonitor';
 
 import { sensorStore, watchSensorState, type SensorState } from './sensorStore';
-import { subscribeToRun } from './simulatedRun';
+import { subscribeToWorkout } from './simulatedWorkout';
 
 const DEVICE = { id: 'simulated-monitor', name: 'Simulated monitor' };
 const CONNECTED = { isConnected: true, batteryPct: 86 };
@@ -20,13 +20,13 @@ export const simulatedMonitor: HeartRateMonitor = {
     const stopWatchingConnection = watchSensorState(isMonitorReachable, (isReachable) =>
       onConnectionChange(isReachable ? CONNECTED : DISCONNECTED),
     );
-    const unsubscribeFromRun = subscribeToRun(({ hr }, timeMs) => {
+    const unsubscribeFromWorkout = subscribeToWorkout(({ hr }, timeMs) => {
       const state = sensorStore.getState();
       if (isMonitorReachable(state)) onReading({ timeMs, hr: state.fixedHr ?? hr ?? 0 });
     });
     return () => {
       stopWatchingConnection();
-      unsubscribeFromRun();
+      unsubscribeFromWorkout();
     };
   },
 };

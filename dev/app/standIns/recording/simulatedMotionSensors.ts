@@ -1,25 +1,29 @@
 import type { Barometer, Pedometer } from '@exerta/mobile/services/motionSensors';
 
 import { sensorStore } from './sensorStore';
-import { subscribeToRun } from './simulatedRun';
+import { subscribeToWorkout } from './simulatedWorkout';
 
-const STEPS_PER_SECOND = 2.8;
+const STEPS_PER_SECOND = { run: 2.8, walk: 2, cycle: 0 };
 
 export const simulatedPedometer: Pedometer = {
   getAccess: async () => sensorStore.getState().pedometerAccess,
 
   requestAccess: async () => sensorStore.getState().pedometerAccess,
 
-  watchSteps: (listener) =>
-    subscribeToRun(({ t }, timeMs) => {
+  watchSteps(listener) {
+    const stepsPerSecond = STEPS_PER_SECOND[sensorStore.getState().movementType];
+    return subscribeToWorkout(({ t }, timeMs) => {
       if (sensorStore.getState().pedometerAccess !== 'granted') return;
-      listener({ timeMs, stepCount: Math.round(t * STEPS_PER_SECOND) });
-    }),
+      listener({ timeMs, stepCount: Math.round(t * stepsPerSecond) });
+    });
+  },
 };
 
 export const simulatedBarometer: Barometer = {
+  needsMotionAccess: false,
+
   watchAltitude: (listener) =>
-    subscribeToRun(({ altM = null }, timeMs) => {
+    subscribeToWorkout(({ altM = null }, timeMs) => {
       if (altM !== null) listener({ timeMs, altitudeM: altM });
     }),
 };

@@ -25,6 +25,9 @@ export interface AltitudeReading {
 }
 
 export interface Barometer {
+  /** True on iOS, where the barometer shares the permission of `Pedometer`. */
+  needsMotionAccess: boolean;
+
   /** About one reading a second. Silent without a barometer, and on Android in the background. */
   watchAltitude(listener: (reading: AltitudeReading) => void): Unsubscribe;
 }

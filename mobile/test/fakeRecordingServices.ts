@@ -40,6 +40,7 @@ class FakePedometer implements Pedometer {
 
 class FakeBarometer implements Barometer {
   readonly listeners = new Set<(reading: AltitudeReading) => void>();
+  needsMotionAccess = false;
 
   constructor(private readonly clock: Clock) {}
 

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { useServices } from '@/hooks/useRuntime';
 import { useGpsSignal, useLocationAccess, usePedometerAccess } from '@/hooks/useSensorAccess';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
@@ -28,11 +29,13 @@ interface SensorsCardProps {
 
 /** The readiness of the phone's own sensors. No problem here keeps a workout from starting. */
 export function SensorsCard({ indoor, isOnFoot }: SensorsCardProps): ReactNode {
+  const { barometer } = useServices().recording;
   if (indoor && !isOnFoot) return null;
   return (
     <Card>
       {!indoor && <LocationRow />}
       {isOnFoot && <PedometerRow metricNames={indoor ? 'steps and distance' : 'steps'} />}
+      {!isOnFoot && barometer.needsMotionAccess && <BarometerRow />}
     </Card>
   );
 }
@@ -72,6 +75,20 @@ function GpsSignalRow(): ReactNode {
       accessory={
         signal === 'ready' ? READY_ICON : <ActivityIndicator aria-hidden color={colors.muted} />
       }
+    />
+  );
+}
+
+/** A refusal needs no warning, because climb then comes from GPS. */
+function BarometerRow(): ReactNode {
+  const { access, requestAccess } = usePedometerAccess();
+  if (access !== 'undetermined') return null;
+  return (
+    <ListRow
+      icon="trending-up"
+      title="Allow motion access"
+      subtitle="To measure your climb precisely"
+      onPress={requestAccess}
     />
   );
 }

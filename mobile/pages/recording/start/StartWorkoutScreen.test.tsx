@@ -1,23 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/stack';
 import { fakeApi } from '@/test/fakeApi';
 import { createFakeServices } from '@/test/fakeServices';
+import { pressControl } from '@/test/interactions';
 import { setAppState } from '@/test/platform';
 import { advanceTimers, renderScreen } from '@/test/renderApp';
 
-async function renderStartScreen({ location = {}, pedometer = {} } = {}) {
+async function renderStartScreen({ location = {}, pedometer = {}, barometer = {} } = {}) {
   const services = createFakeServices();
   Object.assign(services.recording.location, location);
   Object.assign(services.recording.pedometer, pedometer);
+  Object.assign(services.recording.barometer, barometer);
   jest.spyOn(services.recording.heartRateMonitor, 'watchStatus');
   await renderScreen('StartWorkout', undefined, { services });
   return services.recording;
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers();
 }
 
 it('does not use Bluetooth without a paired monitor', async () => {
@@ -85,6 +82,34 @@ it('says what an indoor run lacks on a phone without a step counter', async () =
   await pressControl('radio', 'Indoor');
 
   expect(screen.getByText('You can still start, without steps and distance')).toBeOnTheScreen();
+});
+
+describe('an outdoor ride', () => {
+  async function chooseRide(barometer) {
+    const sensors = await renderStartScreen({ pedometer: { access: 'undetermined' }, barometer });
+    await pressControl('radio', 'Cycle');
+    return sensors;
+  }
+
+  it('gives the reason for motion access where the barometer needs it', async () => {
+    await chooseRide({ needsMotionAccess: true });
+
+    expect(screen.getByText('To measure your climb precisely')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { needsMotionAccess: true, expectedAccess: 'granted' },
+    { needsMotionAccess: false, expectedAccess: 'undetermined' },
+  ])(
+    'starts with motion access $expectedAccess if needsMotionAccess is $needsMotionAccess',
+    async ({ needsMotionAccess, expectedAccess }) => {
+      const { pedometer } = await chooseRide({ needsMotionAccess });
+
+      await pressControl('button', 'Start ride');
+
+      expect(pedometer.access).toBe(expectedAccess);
+    },
+  );
 });
 
 it('starts a plan at the chosen step', async () => {

@@ -32,7 +32,7 @@ type WorkoutChoice = Omit<WorkoutOptions, 'usesLocation'>;
 
 /** Asks for the permissions that the workout needs, and starts it whatever the answers. */
 export function useStartWithPermissions(): UseMutationResult<void, unknown, WorkoutChoice> {
-  const { location, pedometer } = useServices().recording;
+  const { location, pedometer, barometer } = useServices().recording;
   const { updateSettings } = useSettings();
   const { showError } = useToast();
   const startWorkout = useStartWorkout();
@@ -41,7 +41,8 @@ export function useStartWithPermissions(): UseMutationResult<void, unknown, Work
     async mutationFn(choice) {
       const { type, indoor } = choice;
       const usesLocation = !indoor && (await location.requestAccess()) === 'granted';
-      if (ACTIVITIES[type].isOnFoot) await pedometer.requestAccess();
+      const usesMotion = ACTIVITIES[type].isOnFoot || (!indoor && barometer.needsMotionAccess);
+      if (usesMotion) await pedometer.requestAccess();
       await startWorkout({ ...choice, usesLocation });
       void impactAsync(ImpactFeedbackStyle.Heavy);
       await updateSettings({ lastActivity: { type, indoor } });

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@exerta/domain/clock';
 import { Barometer as ExpoBarometer, type BarometerMeasurement } from 'expo-sensors';
+import { Platform } from 'react-native';
 
 import { subscribeToForeground } from '../../appState';
 import type { Barometer } from '../../motionSensors';
@@ -7,6 +8,8 @@ import type { Barometer } from '../../motionSensors';
 const SEA_LEVEL_PRESSURE_HPA = 1013.25;
 
 export const deviceBarometer: Barometer = {
+  needsMotionAccess: Platform.OS === 'ios',
+
   watchAltitude(listener) {
     // `relativeAltitude` exists only on iOS, and restarts at 0 with each subscription.
     function reportAltitude({ pressure }: BarometerMeasurement): void {

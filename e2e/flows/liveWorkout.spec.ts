@@ -30,7 +30,8 @@ test('acceptance check 2: 124 bpm shows effort 50 in zone 2, and is saved so', a
   await expect(app.getByText('Zone 2 · Steady')).toBeVisible();
 
   await app.advanceClocks('+1 min');
-  await Promise.all([waitForUpload(app), app.pressButton('Finish')]);
+  await app.pressButton('Finish');
+  await Promise.all([waitForUpload(app), app.pressButton('Finish and save')]);
   await expect(app.getByRole('heading', 'Morning run')).toBeVisible();
   expect(await listWorkouts(app, user)).toMatchObject([{ source: 'sensor', avgEffort: 50 }]);
 });

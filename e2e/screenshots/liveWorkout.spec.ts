@@ -48,11 +48,15 @@ test('Live workout with a rep step', async ({ app, captureScreen }) => {
 
 test('Live ride in a target zone', async ({ app, captureScreen }) => {
   await app.openAs(TEST_LOGINS.runner);
+  await app.changeSimulation(() => app.chooseOption('Cycling'));
   await startWorkout(app, { type: 'cycle', targetZone: 2 });
   await app.advanceClocks(...Array(13).fill('+5 min'));
   await setHeartRate(app, 187);
   await app.advanceClocks('+15 s');
   await captureScreen('live-ride');
+
+  await app.pressButton('Finish');
+  await captureScreen('live-finish');
 });
 
 test('Live workout without a monitor', async ({ app, captureScreen }) => {

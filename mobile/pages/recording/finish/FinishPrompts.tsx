@@ -12,8 +12,9 @@ import type { FinishFlow } from './useFinishFlow';
 export function FinishPrompts({ flow }: { flow: FinishFlow }): ReactNode {
   const figures = flow.pendingFigures;
   if (!figures) return null;
-  if (getFinishStatus(figures) !== 'tooShort')
+  if (getFinishStatus(figures) !== 'tooShort') {
     return <EstimateSheet figures={figures} flow={flow} />;
+  }
   return (
     <Dialog
       icon="stopwatch"

@@ -3,6 +3,7 @@ import type { LiveFigures } from '@exerta/domain/recording/WorkoutTracker';
 import { useRef, useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
+import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import { useToast } from '@/components/ui/Toast';
 import { useFinishWorkout, useRecorder } from '@/hooks/useRecorder';
 
@@ -10,7 +11,7 @@ export interface FinishFlow {
   /** The final figures, while `FinishPrompts` asks a question about them. */
   pendingFigures: LiveFigures | null;
   isSaving: boolean;
-  /** Saves a measured workout at once. Any other is paused while the user answers a question. */
+  /** Saves a measured workout, and pauses any other for the question of `FinishPrompts`. */
   requestFinish: () => void;
   saveWorkout: (estimatedEffort: number | null) => void;
   discardWorkout: () => void;
@@ -25,6 +26,7 @@ export function useFinishFlow(
 ): FinishFlow {
   const recorder = useRecorder();
   const toast = useToast();
+  const requestConfirmation = useConfirmation();
   const { mutateAsync: finishWorkout, isPending: isSaving } = useFinishWorkout();
   const [pendingFigures, setPendingFigures] = useState<LiveFigures | null>(null);
   const wasPausedRef = useRef(false);
@@ -35,7 +37,26 @@ export function useFinishFlow(
   }
 
   function requestFinish(): void {
-    wasPausedRef.current = getFigures()?.isPaused === true;
+    const figures = getFigures();
+    if (!figures || pendingFigures) return;
+    wasPausedRef.current = figures.isPaused;
+    if (!figures.isPaused && getFinishStatus(figures) === 'measured') void confirmFinish();
+    else pauseAndFinish();
+  }
+
+  /** Recording continues during the question, so an accidental tap on Finish loses nothing. */
+  async function confirmFinish(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: 'stop',
+      title: 'Finish your workout?',
+      message: 'It’s still recording. Once it’s saved, you can’t add to it.',
+      confirmLabel: 'Finish and save',
+      cancelLabel: 'Keep going',
+    });
+    if (isConfirmed) pauseAndFinish();
+  }
+
+  function pauseAndFinish(): void {
     recorder.applyAction('pause');
     const figures = getFigures();
     if (figures && getFinishStatus(figures) === 'measured') void saveWorkout(null);
@@ -58,7 +79,8 @@ export function useFinishFlow(
 
   function discardWorkout(): void {
     setPendingFigures(null);
-    recorder.discardWorkout().then(onDiscarded, toast.showError);
+    // The workout is closed even if its checkpoints could not be removed.
+    void recorder.discardWorkout().catch(toast.showError).then(onDiscarded);
   }
 
   function resumeWorkout(): void {

@@ -1,24 +1,20 @@
 import { SECOND_MS } from '@exerta/domain/clock';
 import { TEST_USER_ID } from '@exerta/domain/test/builders';
 import { buildCoordinate } from '@exerta/domain/test/recordingBuilders';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import * as textModule from '@/components/ui/Text';
 import { navigationRef } from '@/navigation/stack';
 import { AccountStorage } from '@/store/AccountStorage';
 import { fakeApi } from '@/test/fakeApi';
 import { FAKE_MONITOR_DEVICE } from '@/test/FakeHeartRateMonitor';
+import { pressButton } from '@/test/interactions';
 import { advanceTimers, renderScreen, restartApp } from '@/test/renderApp';
 
 // Every screen consists of texts, so their renders show which parts of the app re-render.
 jest.mock('@/components/ui/Text', () => ({
   Text: jest.fn(jest.requireActual('@/components/ui/Text').Text),
 }));
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
 
 async function startWorkout({ type = 'run', pairedMonitor = FAKE_MONITOR_DEVICE, user = {} } = {}) {
   await new AccountStorage(TEST_USER_ID).writeJson('settings', {
@@ -46,6 +42,10 @@ function readUpload() {
   return JSON.parse(fakeApi.history.post.find(({ url }) => url === '/workouts').data);
 }
 
+function listRouteNames() {
+  return navigationRef.getRootState().routes.map(({ name }) => name);
+}
+
 async function listTextsRenderedInOneSecond(services) {
   const textSpy = jest.mocked(textModule.Text).mockClear();
   await recordSeconds(services, 1);
@@ -58,6 +58,17 @@ it('shows speed in the user’s units on a ride', async () => {
   await recordSeconds(services, 20);
 
   expect(screen.getByLabelText('Speed: 11.2 mph')).toBeOnTheScreen();
+});
+
+it('loses no time to an accidental tap on Finish', async () => {
+  const services = await startWorkout();
+  await recordSeconds(services, 61);
+
+  await pressButton('Finish');
+  await recordSeconds(services, 30);
+  await pressButton('Keep going');
+
+  expect(screen.getByLabelText('Time: 1:31, lap 1')).toBeOnTheScreen();
 });
 
 it('resumes a paused workout that is too short on Keep going', async () => {
@@ -97,14 +108,26 @@ it('reports a failed save, and saves on the next attempt', async () => {
   const writeSpy = jest.spyOn(AccountStorage.prototype, 'writeJson').mockRejectedValue(new Error());
 
   await pressButton('Finish');
+  await pressButton('Finish and save');
   writeSpy.mockRestore();
   expect(screen.getByText(/Your workout is still here/)).toBeOnTheScreen();
 
   await pressButton('Finish');
-  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual([
-    'Tabs',
-    'WorkoutReview',
-  ]);
+  expect(listRouteNames()).toEqual(['Tabs', 'WorkoutReview']);
+});
+
+it('opens the review above the tabs when the user goes back during the save', async () => {
+  const services = await startWorkout();
+  await recordSeconds(services, 61);
+  services.recording.backgroundExecution.stopService = () =>
+    new Promise((resolve) => setTimeout(resolve, SECOND_MS));
+  await pressButton('Finish');
+  await pressButton('Finish and save');
+
+  act(() => navigationRef.goBack());
+  await advanceTimers(SECOND_MS);
+
+  expect(listRouteNames()).toEqual(['Tabs', 'WorkoutReview']);
 });
 
 it('discards a recovered workout only after a confirmation', async () => {

@@ -23,11 +23,14 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>): R
   const { backgroundExecution } = useServices().recording;
   const workout = useLiveWorkout();
   const isCompact = useIsCompact();
-  const finishFlow = useFinishFlow(
-    (workoutId) => navigation.replace('WorkoutReview', { workoutId }),
-    returnToTabs,
-  );
+  const finishFlow = useFinishFlow(openReview, returnToTabs);
   useEffect(() => backgroundExecution.keepScreenAwake(), [backgroundExecution]);
+
+  function openReview(workoutId: string): void {
+    // If the user left during the save, `replace` would remove the tabs instead of this screen.
+    if (navigation.isFocused()) navigation.replace('WorkoutReview', { workoutId });
+    else navigation.navigate('WorkoutReview', { workoutId });
+  }
 
   function returnToTabs(): void {
     navigation.popToTop();

@@ -1,4 +1,3 @@
-import { measuresDistance } from '@exerta/domain/recording/setup';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
@@ -31,7 +30,7 @@ export function LiveNotices({ workout }: { workout: LiveWorkout }): ReactNode {
 }
 
 function StatusNotice({ workout }: { workout: LiveWorkout }): ReactNode {
-  const { setup, figures } = workout;
+  const { figures } = workout;
   if (figures.isAtLimit) {
     return (
       <Banner
@@ -42,7 +41,7 @@ function StatusNotice({ workout }: { workout: LiveWorkout }): ReactNode {
     );
   }
   if (figures.monitorStatus === 'lost') {
-    const recordedFigures = measuresDistance(setup) ? 'time and distance' : 'time';
+    const recordedFigures = figures.distanceM === null ? 'time' : 'time and distance';
     return (
       <Banner
         icon="warning"

@@ -1,6 +1,6 @@
 import { formatCount, formatElapsedTime } from '@exerta/domain/format';
 import type { TargetStatus } from '@exerta/domain/recording/target';
-import { formatZone, getZone } from '@exerta/domain/zones';
+import { getZone } from '@exerta/domain/zones';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -48,7 +48,7 @@ export function TargetCard({ workout: { setup, figures } }: { workout: LiveWorko
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text weight="semibold" numberOfLines={2}>
-            {step?.name ?? formatZone(getZone(target.targetLow))}
+            {step?.name ?? `Aim for zone ${getZone(target.targetLow)}`}
           </Text>
           <Text variant="label" color="muted" isTabular>
             {details.filter(Boolean).join(' · ')}

@@ -7,7 +7,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { useMonitorPreview } from '@/hooks/useHeartRateMonitor';
+import { useBluetoothStatus, useMonitorPreview } from '@/hooks/useHeartRateMonitor';
 import type { MonitorDevice } from '@/services/heartRateMonitor';
 
 const LOW_BATTERY_PCT = 15;
@@ -20,6 +20,7 @@ interface MonitorCardProps {
 /** The paired monitor, with its live heart rate and battery. */
 export function MonitorCard({ device, action }: MonitorCardProps): ReactNode {
   const { hr, isConnected, batteryPct } = useMonitorPreview(device.id);
+  const isBluetoothReady = useBluetoothStatus() === 'ready';
   return (
     <HeroCard>
       <View className="min-h-7 flex-row items-center gap-2">
@@ -46,7 +47,7 @@ export function MonitorCard({ device, action }: MonitorCardProps): ReactNode {
         <Button {...action} aria-label={`${action.label} monitor`} variant="hero" size="small" />
       </View>
       <Text variant="label" color="white">
-        {describeConnection(isConnected, hr)}
+        {isBluetoothReady ? describeConnection(isConnected, hr) : 'Waiting for Bluetooth'}
       </Text>
     </HeroCard>
   );

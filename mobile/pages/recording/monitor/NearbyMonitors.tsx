@@ -57,7 +57,11 @@ function ScanList({ pairedDevice, onPair }: NearbyMonitorsProps): ReactNode {
           }
         />
       ))}
-      {unpairedDevices.length === 0 && <Text color="muted">None found yet. Still looking…</Text>}
+      {unpairedDevices.length === 0 && (
+        <Text color="muted">
+          {pairedDevice ? 'No others nearby.' : 'None found yet. Still looking…'}
+        </Text>
+      )}
     </Card>
   );
 }

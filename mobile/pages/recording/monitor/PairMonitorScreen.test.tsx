@@ -1,12 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/test/fakeServices';
+import { pressButton } from '@/test/interactions';
 import { advanceTimers, renderScreen } from '@/test/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
 
 async function renderPairedMonitor() {
   const { recording } = await renderScreen('PairMonitor');

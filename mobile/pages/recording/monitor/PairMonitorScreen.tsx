@@ -82,7 +82,7 @@ export function PairMonitorScreen({ navigation }: ScreenProps<'PairMonitor'>): R
         {isPromptAnswered && (
           <NearbyMonitors pairedDevice={pairedMonitor} onPair={savePairedMonitor} />
         )}
-        <Card title="Can’t see yours?">
+        <Card title={pairedMonitor ? 'Connection tips' : 'Can’t see yours?'}>
           {PAIRING_TIPS.map((tip) => (
             <ListRow key={tip.title} {...tip} />
           ))}

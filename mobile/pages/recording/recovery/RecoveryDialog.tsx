@@ -1,6 +1,4 @@
-import { ACTIVITIES } from '@exerta/domain/activity';
 import { MINUTE_MS } from '@exerta/domain/clock';
-import { formatElapsedTime } from '@exerta/domain/format';
 import { getMaxUnrecordedMinutes } from '@exerta/domain/recording/recovery';
 import { MIN_WORKOUT_SEC } from '@exerta/domain/schemas/timeline';
 import { useState, type ReactNode } from 'react';
@@ -13,6 +11,7 @@ import { useCurrentMinute } from '@/hooks/useClock';
 import type { LiveWorkout } from '@/recording/liveWorkout';
 
 import { EndTimeField } from './EndTimeField';
+import { RecoverySummary } from './RecoverySummary';
 
 interface RecoveryDialogProps {
   workout: LiveWorkout;
@@ -31,10 +30,10 @@ export function RecoveryDialog({
   const [unrecordedMinutes, setUnrecordedMinutes] = useState(0);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const maxMinutes = getMaxUnrecordedMinutes(workout, useCurrentMinute() - workout.timeMs);
-  const { setup, figures } = workout;
+  const { figures } = workout;
   const durationSec = figures.durationSec + unrecordedMinutes * 60;
   const isTooShort = durationSec < MIN_WORKOUT_SEC;
-  const summary = `Exerta closed ${formatElapsedTime(figures.durationSec)} into your ${ACTIVITIES[setup.type].noun}.`;
+  const asksEndTime = maxMinutes > 0;
 
   // iOS shows one dialog at a time, so the confirmation replaces this dialog's content.
   if (isConfirmingDiscard) {
@@ -54,10 +53,11 @@ export function RecoveryDialog({
     <Dialog
       icon="refresh"
       title="Unfinished workout"
-      message={`${summary} ${maxMinutes > 0 ? 'When did you stop training?' : 'Everything up to then is safe.'}`}
+      message={`Exerta closed while recording. ${asksEndTime ? 'When did you stop training?' : 'Everything up to then is safe.'}`}
       // None of the three choices is a safe default for Android's back button.
       onRequestClose={() => undefined}>
-      {maxMinutes > 0 && (
+      <RecoverySummary workout={workout} showsFigures={!asksEndTime} />
+      {asksEndTime && (
         <EndTimeField
           checkpointTimeMs={workout.timeMs}
           durationSec={durationSec}

@@ -11,7 +11,7 @@ const HEART_RATE_HOLD_MS = HEART_RATE_HOLD_SEC * SECOND_MS;
 const SMOOTHING_SAMPLE_COUNT = 5;
 const MAX_TREND_POINT_COUNT = 96;
 
-export type MonitorStatus = 'searching' | 'connected' | 'lost';
+type MonitorStatus = 'searching' | 'connected' | 'lost';
 
 interface EffortSample {
   hr: number | null;

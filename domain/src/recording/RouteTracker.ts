@@ -20,7 +20,7 @@ interface Fix extends Coordinate {
 type FixResult = 'accepted' | 'rejected' | 'relocated';
 
 /** An accepted fix. `value` is the cumulative distance in meters. */
-export type TrackPoint = Coordinate & TimedValue;
+type TrackPoint = Coordinate & TimedValue;
 
 /** Sums the distance between fixes, which must be added in order of time, and drops jumps. */
 export class RouteTracker {

@@ -6,7 +6,7 @@ import { EARLIEST_START_MS, type WorkoutUpload } from '../schemas/workoutUpload'
 
 const MIN_MEASURED_FRACTION = 0.5;
 
-export type FinishStatus = 'tooShort' | 'unmeasured' | 'partlyMeasured' | 'measured';
+type FinishStatus = 'tooShort' | 'unmeasured' | 'partlyMeasured' | 'measured';
 
 /** An `unmeasured` workout needs an effort estimate, and a `partlyMeasured` one may take one. */
 export function getFinishStatus({

@@ -53,7 +53,7 @@ export function RecoveryDialog({
     <Dialog
       icon="refresh"
       title="Unfinished workout"
-      message={`Exerta closed while recording. ${asksEndTime ? 'When did you stop training?' : 'Everything up to then is safe.'}`}
+      message={`Recording was interrupted. ${asksEndTime ? 'When did you stop training?' : 'Everything up to then is safe.'}`}
       // None of the three choices is a safe default for Android's back button.
       onRequestClose={() => undefined}>
       <RecoverySummary workout={workout} showsFigures={!asksEndTime} />

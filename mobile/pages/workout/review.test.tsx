@@ -132,6 +132,17 @@ describe('Workout review', () => {
     expect(screen.getByText('Heavy legs')).toBeOnTheScreen();
   });
 
+  it('sends only the edited field', async () => {
+    await renderWorkouts('WorkoutReview', [buildManualUpload()]);
+    fakeApi.onPatch().reply(200);
+    await pressButton(/Add notes/);
+
+    await fillField('Title', 'Hill repeats');
+    await pressButton('Save changes');
+
+    expect(fakeApi.history.patch[0].data).toBe('{"title":"Hill repeats"}');
+  });
+
   it('removes a deleted workout’s points before the server has the deletion', async () => {
     await renderWorkouts('WorkoutReview', [buildManualUpload()]);
     fakeApi.onDelete().networkError();

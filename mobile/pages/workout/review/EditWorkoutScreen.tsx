@@ -28,15 +28,21 @@ function EditWorkoutForm({ workout }: { workout: Workout }): ReactNode {
     resolver: zodResolver(workoutUpdateSchema),
     defaultValues: { title: workout.title, notes: workout.notes ?? '' },
   });
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const { isDirty, dirtyFields } = formState;
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
   function closeForm(): void {
     disableDiscardGuard();
     navigation.goBack();
   }
-  const submitForm = handleSubmit(({ title, notes }) =>
-    update.mutate({ title, notes: notes || null }, { onSuccess: closeForm }),
-  );
+  const submitForm = handleSubmit(({ title, notes }) => {
+    // An unchanged field is left out, because its cached value may be older than the server's.
+    const changedFields = {
+      ...(dirtyFields.title && { title }),
+      ...(dirtyFields.notes && { notes: notes || null }),
+    };
+    update.mutate(changedFields, { onSuccess: closeForm });
+  });
 
   return (
     <Screen

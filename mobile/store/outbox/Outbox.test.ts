@@ -88,6 +88,17 @@ it.each([
   expect(sentMutations).toEqual(['create A']);
 });
 
+it.each([
+  ['a network error', NETWORK_ERROR],
+  ['a 429', buildResponseError(429)],
+])('sends no later item after %s', async (_, error) => {
+  errorsByMutation = { 'create A': error };
+
+  await enqueueAll(await openOutbox(), ['create A', 'create B']);
+
+  expect(sentMutations).toEqual([]);
+});
+
 it('doubles the delay between retries', async () => {
   errorsByMutation = { 'create A': NETWORK_ERROR };
   const outbox = await openOutbox();

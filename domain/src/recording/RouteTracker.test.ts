@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import {
   buildCoordinate,
+  buildEvent,
   buildEvents,
   buildFix,
   buildPause,
@@ -25,6 +26,12 @@ it('sums the distance between fixes', () => {
 
 it('adds no distance for movement during a pause', () => {
   expect(measureDistance([...buildPause(20, 70), ...buildRun()])).toBe(150);
+});
+
+it('adds no distance across a pause whose movement is too small to be a jump', () => {
+  const events = [buildEvent(0, buildFix(0)), ...buildPause(2, 60), buildEvent(62, buildFix(20))];
+
+  expect(measureDistance(events)).toBe(0);
 });
 
 it('adds no distance for one fix thousands of kilometers away', () => {

@@ -13,7 +13,7 @@ export interface CommentMutation {
   resource: 'comment';
   action: 'create' | 'delete';
   comment: Comment;
-  /** The post's `commentCount` beforehand. Any other count may already include this mutation. */
+  /** The post's `commentCount` as the user saw it before this mutation. */
   previousCount: number;
 }
 

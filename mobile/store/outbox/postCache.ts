@@ -98,8 +98,14 @@ function applyMutation(post: Post, mutation: Mutation): Post | null {
     }
   }
   if (mutation.resource === 'comment' && mutation.comment.postId === post.id) {
-    if (post.commentCount !== mutation.previousCount) return post;
-    return { ...post, commentCount: post.commentCount + (mutation.action === 'create' ? 1 : -1) };
+    // A count that has moved past `previousCount` may already include the mutation.
+    const { action, previousCount } = mutation;
+    if (action === 'create' && post.commentCount <= previousCount) {
+      return { ...post, commentCount: previousCount + 1 };
+    }
+    if (action === 'delete' && post.commentCount === previousCount) {
+      return { ...post, commentCount: previousCount - 1 };
+    }
   }
   return post;
 }

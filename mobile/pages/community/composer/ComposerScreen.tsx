@@ -100,16 +100,18 @@ export function ComposerScreen(screenProps: ScreenProps<'Composer'>): ReactNode 
           </Text>
         </View>
         <Card>
-          <DraftWorkout editor={editor} />
-          <DraftPhotos editor={editor} />
-          <SwitchRow
-            icon="help-circle"
-            iconColor="violetText"
-            title="Ask a question"
-            subtitle="Stands out in the feed"
-            value={draft.isQuestion}
-            onChange={(isQuestion) => editDraft({ isQuestion })}
-          />
+          <View className="gap-4">
+            <DraftWorkout editor={editor} />
+            <DraftPhotos editor={editor} />
+            <SwitchRow
+              icon="help-circle"
+              iconColor="violetText"
+              title="Ask a question"
+              subtitle="Stands out in the feed"
+              value={draft.isQuestion}
+              onChange={(isQuestion) => editDraft({ isQuestion })}
+            />
+          </View>
         </Card>
       </ScrollContent>
     </Screen>

@@ -21,6 +21,11 @@ function disconnectServer() {
   fakeApi.onAny().networkError();
 }
 
+async function sendComment(text) {
+  await fillField('Comment', text);
+  await pressButton('Send');
+}
+
 describe('a like', () => {
   it('counts once after the server has acknowledged it', async () => {
     fakeApi.onPost(`${POST_URL}/likes`).reply(204);
@@ -53,8 +58,7 @@ describe('a comment', () => {
   it('is counted and shown as pending while offline', async () => {
     disconnectServer();
 
-    await fillField('Comment', 'Enjoy it');
-    await pressButton('Send');
+    await sendComment('Enjoy it');
 
     expect(screen.getByText('Enjoy it')).toBeOnTheScreen();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
@@ -71,10 +75,21 @@ describe('a comment', () => {
     expect(screen.getAllByText('Enjoy it')).toHaveLength(1);
   });
 
+  it('stays counted when an earlier unsent comment is deleted', async () => {
+    disconnectServer();
+    await sendComment('First');
+    await sendComment('Second');
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Comment options' })[0]);
+    await pressButton('Delete comment');
+    await pressButton('Delete');
+
+    expect(screen.getByRole('button', { name: '1 comment' })).toBeOnTheScreen();
+  });
+
   it('does not hide the server’s newer count while it is unsent', async () => {
     fakeApi.onPost(COMMENTS_URL).reply(400);
-    await fillField('Comment', 'Enjoy it');
-    await pressButton('Send');
+    await sendComment('Enjoy it');
     await pressButton('Back');
     stubFeed([buildPost({ commentCount: 5 })]);
 
@@ -89,9 +104,8 @@ describe('a comment', () => {
     const lastPage = { items: [comment], nextCursor: null };
     fakeApi.onPost(COMMENTS_URL).reply(201, comment);
     fakeApi.onGet(COMMENTS_URL).reply(({ params }) => [200, params.cursor ? lastPage : firstPage]);
-    await fillField('Comment', 'Enjoy it');
 
-    await pressButton('Send');
+    await sendComment('Enjoy it');
 
     expect(screen.getByText('Enjoy it')).toBeOnTheScreen();
   });

@@ -18,6 +18,15 @@ test('Leaderboard', async ({ app, captureScreen }) => {
   await captureScreen('leaderboard-offline');
 });
 
+test('Leaderboard with an estimated workout', async ({ app, captureScreen }) => {
+  const user = await app.createUser({ email: 'ines@example.com', displayName: 'Inês Costa' });
+  await app.saveWorkout(user, '2027-01-14');
+  await openSection(app, user, 'Leaderboard');
+  await app.chooseOption('Global');
+  await expect(app.getByText('Jonas Okafor')).toBeVisible();
+  await captureScreen('leaderboard-estimated');
+});
+
 test('Leaderboard and People without friends', async ({ app, captureScreen }) => {
   await openSection(app, TEST_LOGINS.newcomer, 'Leaderboard');
   await expect(app.getByText('Better with friends')).toBeVisible();

@@ -60,6 +60,8 @@ const HIGHER_SCORE_COUNTS = {
   friends: sql`(select count(*) from ${SCORES.friends} where score > viewer_score)`,
 };
 
+const LIST_ORDER = sql`score desc, user_id desc`;
+
 // Hidden people are removed after ranking, so blocking someone never improves a global rank.
 function prepareRanking(
   scope: LeaderboardScope,
@@ -71,11 +73,12 @@ function prepareRanking(
         score: sql`score`.mapWith(Number),
         rank: sql`rank`.mapWith(Number),
       })
-      // Sorting before the join means that only the users of the page are read.
+      // With the same order at every level, PostgreSQL stops reading at the end of the page.
       .from(
         sql`(
-          select *, rank() over (order by score desc) from ${SCORES[scope]}
-          order by score desc, user_id desc
+          select *, rank() over (order by score desc)
+          from (select * from ${SCORES[scope]} order by ${LIST_ORDER}) as sorted_scores
+          order by ${LIST_ORDER}
         ) as ranking`,
       )
       .innerJoin(users, eq(users.id, sql`user_id`))
@@ -86,7 +89,7 @@ function prepareRanking(
           isBelowCursor(sql`score`, sql`user_id`),
         ),
       )
-      .orderBy(sql`score desc, user_id desc`)
+      .orderBy(LIST_ORDER)
       .limit(ROW_LIMIT),
   );
 }

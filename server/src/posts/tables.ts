@@ -41,7 +41,8 @@ export const likes = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
   },
-  (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.userId)],
+  // `userId` comes first, so that a page of the feed finds the viewer's likes side by side.
+  (table) => [primaryKey({ columns: [table.userId, table.postId] }), index().on(table.postId)],
 );
 
 export const comments = pgTable(

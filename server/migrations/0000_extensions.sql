@@ -1,5 +1,4 @@
 CREATE EXTENSION IF NOT EXISTS unaccent;--> statement-breakpoint
-CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 -- A generated column needs an immutable function, which unaccent is once its dictionary is fixed.
 CREATE FUNCTION normalize_search_text(value text) RETURNS text
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE

@@ -1,1 +1,0 @@
-CREATE INDEX "posts_created_at_id_user_id_index" ON "posts" USING btree ("created_at","id","user_id");

@@ -1,1 +1,0 @@
-CREATE INDEX "daily_totals_local_date_user_id_leaderboard_score_index" ON "daily_totals" USING btree ("local_date","user_id","leaderboard_score");

@@ -1,6 +1,6 @@
 import { formatInstant } from '@exerta/domain/clock';
-import type { Page } from '@exerta/domain/schemas/common';
-import type { FollowListQuery, Person } from '@exerta/domain/schemas/people';
+import type { Page, PageQuery } from '@exerta/domain/schemas/common';
+import type { FollowDirection, Person } from '@exerta/domain/schemas/people';
 import { and, desc, eq, type Column } from 'drizzle-orm';
 
 import { isFollow, lockUserPair, personColumns } from './queries';
@@ -48,7 +48,7 @@ const selectFollowers = prepareFollowPage(
 export async function listFollows(
   db: Database,
   viewerId: string,
-  query: FollowListQuery,
+  query: PageQuery & { direction: FollowDirection },
 ): Promise<Page<Person>> {
   const selectRows = query.direction === 'following' ? selectFollowees : selectFollowers;
   const rows = await selectRows(db, { viewerId, ...getPageValues(query, NEWEST_FIRST) });

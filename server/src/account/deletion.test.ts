@@ -13,7 +13,7 @@ import {
 } from '../../test/challenges';
 import { createComment, createPost, uploadPhoto } from '../../test/feedFixtures';
 import { setUpTestServer } from '../../test/testServer';
-import { enqueueInsightGeneration } from '../insights/jobs';
+import { enqueueRegeneration } from '../insights/jobs';
 
 const server = setUpTestServer();
 
@@ -110,7 +110,7 @@ it('leaves no failed job when a report was scheduled during the deletion', async
   const user = await server.createTestUser();
   await user.delete('/me');
 
-  await enqueueInsightGeneration(server.context.db, user.id);
+  await enqueueRegeneration(server.context.db, user.id);
   await server.runDueJobs();
 
   await expect.poll(() => listTablesContaining(user.id), { timeout: 10_000 }).toEqual([]);

@@ -4,13 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { Button } from '@/components/ui/Button';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { WorkoutRow } from '@/components/WorkoutRow';
+import { WorkoutSheet } from '@/components/WorkoutSheet';
 import { formatRelativeDate } from '@/helper/dates';
 import type { ListState } from '@/hooks/queryState';
 import { useToday } from '@/hooks/useClock';
@@ -64,29 +61,13 @@ export function WorkoutSelector({
           {details}
         </Text>
       </Pressable>
-      <Sheet title="Choose a workout" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <View className="gap-5">
-          {alternatives.data?.map((alternative) => (
-            <WorkoutRow
-              key={alternative.id}
-              workout={alternative}
-              onPress={() => {
-                setIsOpen(false);
-                onChange(alternative);
-              }}
-            />
-          ))}
-          {alternatives.data?.length === 0 && !alternatives.hasNextPage && (
-            <Text color="muted">You have no other workouts of this type.</Text>
-          )}
-          {alternatives.hasNextPage && (
-            <>
-              <ErrorBanner error={alternatives.error} />
-              <Button variant="raised" label="Show older" onPress={alternatives.loadNextPage} />
-            </>
-          )}
-        </View>
-      </Sheet>
+      <WorkoutSheet
+        list={alternatives}
+        emptyMessage="You have no other workouts of this type."
+        isOpen={isOpen}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { anonymizeSamples, buildSharedRouteShape } from './anonymizeSamples';
+import { buildMetricSeries } from './metrics';
 import { calculateDistanceM, METERS_PER_DEGREE } from '../geo';
 
 /** Returns one sample at each of `offsetsM` east of `start`, with 100 steps a second. */
@@ -46,6 +47,12 @@ it('keeps only the effort of a hidden second', () => {
 
 it.each(['distanceM', 'steps'])('removes the cumulative %s from a route', (field) => {
   expect(listVisibleSamples([0, 500, 1000])[0]).not.toHaveProperty(field);
+});
+
+it('charts the speed of the visible seconds only', () => {
+  const samples = anonymizeSamples(buildSamples([0, 150, 300, 450, 600, 750]));
+
+  expect(buildMetricSeries(samples).speedMps).toEqual([null, null, 150, 150, null, null]);
 });
 
 it('makes the altitude relative to the start', () => {

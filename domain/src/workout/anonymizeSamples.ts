@@ -1,13 +1,15 @@
 import { calculateDistanceM, METERS_PER_DEGREE, projectCoordinate } from '../geo';
 import { roundTo, sumBy } from '../math';
+import { buildSpeedSeries } from './distances';
 import { buildRouteShape, isLocated, type RouteShape } from './routeShape';
+import type { SharedSample } from '../schemas/sharedWorkout';
 import type { Sample, Timeline } from '../schemas/timeline';
 
 const PRIVACY_RADIUS_M = 200;
 const CARD_ROUTE_POINT_COUNT = 80;
 
 /** Returns `samples` as other users receive them: no heart rate, and nothing that locates them. */
-export function anonymizeSamples(samples: Sample[]): Sample[] {
+export function anonymizeSamples(samples: Sample[]): SharedSample[] {
   const samplesWithoutHr = samples.map(({ hr, ...sample }) => sample);
   return centerRoute(hidePrivacyZones(makeAltitudeRelative(samplesWithoutHr)));
 }
@@ -27,11 +29,12 @@ function makeAltitudeRelative(samples: Sample[]): Sample[] {
 }
 
 /** Keeps only the effort of every second near the start or the finish, also in mid-workout. */
-function hidePrivacyZones(samples: Sample[]): Sample[] {
+function hidePrivacyZones(samples: Sample[]): SharedSample[] {
   const start = samples.find(isLocated);
   const finish = samples.findLast(isLocated);
   if (!start || !finish) return samples;
 
+  const speeds = buildSpeedSeries(samples);
   let isHidden = true;
   // At any visible position, a cumulative field would give the path length to a hidden end.
   return samples.map(({ distanceM, steps, ...sample }) => {
@@ -39,12 +42,14 @@ function hidePrivacyZones(samples: Sample[]): Sample[] {
     if (isLocated(sample)) {
       isHidden = [start, finish].some((end) => calculateDistanceM(end, sample) <= PRIVACY_RADIUS_M);
     }
-    return isHidden ? { t: sample.t, effort: sample.effort } : sample;
+    if (isHidden) return { t: sample.t, effort: sample.effort };
+    const speedMps = speeds[sample.t] ?? null;
+    return speedMps === null ? sample : { ...sample, speedMps: roundTo(speedMps, 3) };
   });
 }
 
 /** Moves the route's mean position to 0,0, where a degree is equally long in both directions. */
-function centerRoute(samples: Sample[]): Sample[] {
+function centerRoute(samples: SharedSample[]): SharedSample[] {
   const origin = samples.find(isLocated) ?? { lat: 0, lon: 0 };
   const points = samples.filter(isLocated).map((sample) => projectCoordinate(sample, origin));
   const centerEastM = sumBy(points, (point) => point.eastM) / points.length;

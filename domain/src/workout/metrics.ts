@@ -1,6 +1,6 @@
 import type { ActivityType } from '../activity';
 import { formatElevation, formatPaceOrSpeed, joinQuantity } from '../format';
-import type { Sample } from '../schemas/timeline';
+import type { SharedSample } from '../schemas/sharedWorkout';
 import type { Units } from '../units';
 import { buildSpeedSeries } from './distances';
 import { findExtent, type Series } from './series';
@@ -17,11 +17,12 @@ export interface MetricFormat {
   units: Units;
 }
 
-export function buildMetricSeries(samples: Sample[]): MetricSeries {
+export function buildMetricSeries(samples: SharedSample[]): MetricSeries {
+  const speeds = buildSpeedSeries(samples);
   return {
     effort: samples.map((sample) => sample.effort),
     hr: samples.map((sample) => sample.hr ?? null),
-    speedMps: buildSpeedSeries(samples),
+    speedMps: samples.map((sample) => sample.speedMps ?? speeds[sample.t] ?? null),
     altM: samples.map((sample) => sample.altM ?? null),
   };
 }

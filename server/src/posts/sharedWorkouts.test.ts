@@ -17,6 +17,7 @@ function buildRouteUpload() {
     ...sample,
     lat: 52.5 + (3 * sample.t) / METERS_PER_DEGREE,
     lon: 13.4,
+    distanceM: 3 * sample.t,
   }));
   return { ...upload, samples };
 }
@@ -49,6 +50,12 @@ it('gives a follower the effort of every second', async () => {
   const { samples } = (await follower.get(workoutUrl)).json();
 
   expect(samples.map((sample) => sample.effort)).toEqual(Array(300).fill(70));
+});
+
+it('gives a follower the speed on the visible route', async () => {
+  const { samples } = (await follower.get(workoutUrl)).json();
+
+  expect(samples[150].speedMps).toBe(3);
 });
 
 it('gives a follower no private field', async () => {

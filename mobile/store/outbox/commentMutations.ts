@@ -7,7 +7,7 @@ import { POST_KEYS } from '@/api/posts';
 
 import type { Account } from '../account';
 import { applyToCachedPosts } from './postCache';
-import { discardUnsentCreate, quoteText } from './postMutations';
+import { quoteText } from './postMutations';
 
 export interface CommentMutation {
   resource: 'comment';
@@ -33,17 +33,15 @@ export async function enqueueCommentCreate(
   });
 }
 
-export async function enqueueCommentDelete(
-  account: Account,
+export function enqueueCommentDelete(
+  { outbox }: Account,
   comment: Comment,
   post: Post,
 ): Promise<void> {
-  await discardUnsentCreate(account, comment.id);
-  await account.outbox.enqueueMutation({
+  return outbox.enqueueDelete({
     mutation: { resource: 'comment', action: 'delete', comment, previousCount: post.commentCount },
     description: `Deleting the comment ${quoteText(comment.text)}`,
     entityId: comment.id,
-    isCreate: false,
     parentIds: [post.id],
   });
 }

@@ -4,6 +4,7 @@ import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 
 import { POST_KEYS } from '@/api/posts';
 
+import { writeToCache } from '../queryCache';
 import type { Mutation } from './mutations';
 
 type PostPages = InfiniteData<Page<Post>>;
@@ -18,7 +19,7 @@ export function applyPostMutations(posts: Post[], mutations: Mutation[]): Post[]
 
 /** Applies an acknowledged mutation to the cached posts before it leaves the outbox. */
 export function applyToCachedPosts(queryClient: QueryClient, mutation: Mutation): Promise<void> {
-  return writeToPostCache(queryClient, () => {
+  return writeToCache(queryClient, POST_KEYS.all, () => {
     updateListedPosts(queryClient, POST_KEYS.lists, (posts) =>
       applyPostMutations(posts, [mutation]),
     );
@@ -31,7 +32,7 @@ export function applyToCachedPosts(queryClient: QueryClient, mutation: Mutation)
 
 /** Puts `post` first in the feed and in its author's list. Readers remove a duplicate. */
 export function prependListedPost(queryClient: QueryClient, post: Post): Promise<void> {
-  return writeToPostCache(queryClient, () => {
+  return writeToCache(queryClient, POST_KEYS.all, () => {
     for (const listKey of [POST_KEYS.getList(), POST_KEYS.getList(post.userId)]) {
       updateListedPosts(queryClient, listKey, (posts, pageIndex) =>
         pageIndex === 0 ? [post, ...posts] : posts,
@@ -56,15 +57,6 @@ export function findListedPost(queryClient: QueryClient, postId: string): Post |
     .getQueriesData<PostPages>({ queryKey: POST_KEYS.lists })
     .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
     .find(({ id }) => id === postId);
-}
-
-/** Calls `write`, and restarts the requests in flight, whose older responses would undo it. */
-async function writeToPostCache(queryClient: QueryClient, write: () => void): Promise<void> {
-  const filters = { queryKey: POST_KEYS.all };
-  const wasFetching = queryClient.isFetching(filters) > 0;
-  await queryClient.cancelQueries(filters);
-  write();
-  if (wasFetching) void queryClient.invalidateQueries(filters);
 }
 
 function updateListedPosts(

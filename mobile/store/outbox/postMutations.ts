@@ -30,13 +30,11 @@ export function enqueuePostCreate(
   });
 }
 
-export async function enqueuePostDelete(account: Account, postId: string): Promise<void> {
-  await discardUnsentCreate(account, postId);
-  await account.outbox.enqueueMutation({
+export function enqueuePostDelete({ outbox }: Account, postId: string): Promise<void> {
+  return outbox.enqueueDelete({
     mutation: { resource: 'post', action: 'delete', postId },
     description: 'Deleting a post',
     entityId: postId,
-    isCreate: false,
     parentIds: [],
   });
 }
@@ -54,15 +52,6 @@ export function enqueueLike({ outbox }: Account, post: Post, isLiked: boolean): 
 /** A like is an entity of its own, so that a waiting like does not mark its post as unsent. */
 export function getLikeEntityId(postId: string): string {
   return `${postId}/like`;
-}
-
-/**
- * Keeps what the user deletes before it was sent from ever being published. A delete must still
- * follow, because the server may have stored it and the response been lost.
- */
-export async function discardUnsentCreate({ outbox }: Account, entityId: string): Promise<void> {
-  const createItem = outbox.items.find((item) => item.entityId === entityId && item.isCreate);
-  if (createItem) await outbox.discardItem(createItem.id);
 }
 
 /** Returns the start of `text` in quotes, for the description of an outbox item. */

@@ -6,6 +6,7 @@ import type { RecentActivity, Workout } from '@exerta/domain/schemas/workout';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { getStatusCode } from '@/api/errors';
 import { CURSOR_PAGING } from '@/api/paging';
 import {
   fetchRecentActivity,
@@ -110,7 +111,8 @@ export function useWorkout(workoutId: string): QueryState<Workout> {
     () => applyWorkoutMutations(data ? [data] : [], mutations).find(({ id }) => id === workoutId),
     [data, mutations, workoutId],
   );
-  return { data: workout, error, refetch };
+  // A workout that was deleted on another phone is still in this phone's cache.
+  return { data: getStatusCode(error) === 404 ? undefined : workout, error, refetch };
 }
 
 export function useWorkoutTimeline(workoutId: string): QueryState<Timeline> {

@@ -48,6 +48,17 @@ function scrubChart(x) {
 }
 
 describe('Workout review', () => {
+  it('does not show a cached workout that was deleted on another phone', async () => {
+    const upload = buildManualUpload();
+    stubWorkoutApi([upload]);
+    const message = 'This workout is no longer available.';
+    fakeApi.onGet(`/workouts/${upload.id}/summary`).reply(404, { code: 'not_found', message });
+
+    await renderScreen('WorkoutReview', { workoutId: upload.id });
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
   it('draws a 10-hour workout with every zone, gaps and targets in at most 32 SVG nodes', async () => {
     const efforts = [30, 55, 65, 75, 95, null];
     const segments = Array.from({ length: 600 }, (_, index) => ({

@@ -1,7 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@exerta/domain/clock';
-import { buildUser } from '@exerta/domain/test/builders';
+import { buildManualUpload, buildUser, buildWorkout } from '@exerta/domain/test/builders';
 import { buildSetup } from '@exerta/domain/test/recordingBuilders';
 
+import { enqueueWorkoutCreate } from '@/store/outbox/workoutMutations';
 import { createRuntime } from '@/store/runtime';
 import { fakeApi } from '@/test/fakeApi';
 import { FAKE_MONITOR_DEVICE } from '@/test/FakeHeartRateMonitor';
@@ -98,6 +99,23 @@ it('offers the workout to its owner after another account has used the phone', a
     isInterrupted: true,
     figures: { durationSec: 60 },
   });
+});
+
+it.each([
+  ['is waiting in the outbox', 400],
+  ['was uploaded', 201],
+])('does not offer to recover a workout that %s', async (_, uploadStatus) => {
+  const { account, recorder } = await startOwnersWorkout();
+  const id = recorder.store.getState().workout.setup.workoutId;
+  fakeApi.onPost('/workouts').reply(uploadStatus, buildWorkout({ id }));
+  await recorder.suspendWorkout();
+  await enqueueWorkoutCreate(account, buildManualUpload({ id }));
+  await flushPromises();
+
+  const { recorderManager } = createRuntime(createFakeServices());
+  await flushPromises();
+
+  expect(recorderManager.getRecorder(OWNER.id).store.getState().workout).toBeNull();
 });
 
 it('uses a monitor that is paired during the workout', async () => {

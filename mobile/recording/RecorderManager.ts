@@ -4,6 +4,7 @@ import { USER_KEY } from '@/api/account';
 import type { Services } from '@/services';
 import type { Unsubscribe } from '@/services/subscription';
 import type { Account } from '@/store/account';
+import { isWorkoutSaved } from '@/store/outbox/workoutMutations';
 import type { SessionManager } from '@/store/SessionManager';
 
 import { AudioPrompter } from './AudioPrompter';
@@ -66,10 +67,21 @@ export class RecorderManager {
     updateMonitor();
   }
 
-  private createRecorder({ userId, storage }: Account): AccountRecorder {
+  private createRecorder(account: Account): AccountRecorder {
+    const { userId, storage } = account;
     const recorder = new WorkoutRecorder(this.services, storage);
     // An unreadable recording stays in storage for the next launch.
-    recorder.restoreWorkout().catch(console.warn);
+    restoreUnsavedWorkout(recorder, account).catch(console.warn);
     return { userId, recorder, prompter: new AudioPrompter(this.services.recording.speech) };
+  }
+}
+
+// A kill during Finish can leave the checkpoints of a saved workout. Resuming it would record
+// under an ID that is already taken, and lose the added time.
+async function restoreUnsavedWorkout(recorder: WorkoutRecorder, account: Account): Promise<void> {
+  await recorder.restoreWorkout();
+  const { workout } = recorder.store.getState();
+  if (workout?.isInterrupted && (await isWorkoutSaved(account, workout.setup.workoutId))) {
+    await recorder.discardWorkout();
   }
 }

@@ -100,7 +100,7 @@ export class WorkoutRecorder {
     await this.writeCheckpoint(workout);
     try {
       const result = await saveWorkout(buildUpload(workout.log, estimatedEffort));
-      // A checkpoint that stays is offered for recovery, and saving it again is idempotent.
+      // The next launch removes a checkpoint that stays.
       await this.discardWorkout().catch(console.warn);
       return result;
     } catch (error) {

@@ -56,6 +56,13 @@ export async function removeTimeline(storage: AccountStorage, workoutId: string)
   await storage.removeItem(`synced-timelines/${workoutId}`);
 }
 
+export async function isTimelineSynced(
+  storage: AccountStorage,
+  workoutId: string,
+): Promise<boolean> {
+  return (await storage.getItem(`synced-timelines/${workoutId}`)) !== null;
+}
+
 /** Records that the server has a timeline. Only such timelines are evicted, oldest first. */
 export async function markTimelineSynced(
   storage: AccountStorage,

@@ -8,6 +8,7 @@ import { getDeviceDate } from '@/helper/dates';
 
 import type { Account } from '../account';
 import {
+  isTimelineSynced,
   markTimelineSynced,
   readTimeline,
   removeTimeline,
@@ -25,6 +26,16 @@ export type WorkoutMutation = { resource: 'workout'; workoutId: string } & (
   | { action: 'delete' }
 );
 
+/** True for a workout that this phone has queued or recently uploaded. */
+export async function isWorkoutSaved(
+  { outbox, storage }: Account,
+  workoutId: string,
+): Promise<boolean> {
+  return (
+    outbox.items.some((item) => item.entityId === workoutId) || isTimelineSynced(storage, workoutId)
+  );
+}
+
 /** Resolves once the workout is stored on the phone. Saving the same `upload.id` again is harmless. */
 export async function enqueueWorkoutCreate(
   account: Account,
@@ -35,8 +46,7 @@ export async function enqueueWorkoutCreate(
     localDate: getDeviceDate(upload.startedAt),
     localHour: new Date(upload.startedAt).getHours(),
   });
-  const isQueued = account.outbox.items.some((item) => item.entityId === workout.id);
-  if (isQueued) return workout;
+  if (await isWorkoutSaved(account, workout.id)) return workout;
 
   const { samples, laps, pauses, targets, ...fields } = upload;
   try {

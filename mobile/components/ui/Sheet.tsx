@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SCREEN_PADDING } from '@/constants/theme';
@@ -14,6 +14,8 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
 
 export interface SheetProps {
   title: string;
@@ -60,6 +62,7 @@ function OpenSheet({
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundStyle={{ backgroundColor: colors.card, borderRadius: RADII.hero }}
       handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
@@ -68,7 +71,6 @@ function OpenSheet({
         <View
           role="dialog"
           aria-label={title}
-          aria-modal
           onAccessibilityEscape={onClose}
           className="gap-3 px-5"
           style={{ paddingBottom: insets.bottom + SCREEN_PADDING }}>
@@ -82,6 +84,15 @@ function OpenSheet({
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** Hides its siblings, which are the app's screens, from VoiceOver. */
+function SheetContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 

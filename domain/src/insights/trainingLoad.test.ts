@@ -25,6 +25,12 @@ it('counts down the weeks until the first ratio', () => {
   expect(insights.map((insight) => insight.missingBaselineWeekCount)).toEqual([2, 1, 0]);
 });
 
+it('does not count an active week that is about to leave the baseline', () => {
+  const insights = buildInsights(buildWeeks(30, 0, 0, 0, 30, 30, 30)).slice(3);
+
+  expect(insights.map((insight) => insight.missingBaselineWeekCount)).toEqual([3, 2, 1, 0]);
+});
+
 it.each([
   [79, 'below'],
   [80, 'within'],

@@ -31,7 +31,7 @@ export function averageActiveWeeks(
   lastWeekStart: LocalDate,
 ): ActiveWeekMeans | null {
   const periodWorkouts = filterByWeeks(workouts, lastWeekStart, BASELINE_WEEK_COUNT);
-  const weekCount = new Set(periodWorkouts.map(({ localDate }) => getWeekStart(localDate))).size;
+  const weekCount = countActiveWeeks(periodWorkouts);
   if (weekCount === 0) return null;
   return {
     weekCount,
@@ -74,8 +74,14 @@ export function countMissingBaselineWeeks(
   workouts: AnalyzedWorkout[],
   weekStart: LocalDate,
 ): number {
-  const activeWeekCount = averageActiveWeeks(workouts, weekStart)?.weekCount ?? 0;
-  return Math.max(0, MIN_ACTIVE_WEEK_COUNT - activeWeekCount) + 1;
+  for (let addedWeekCount = 0; addedWeekCount < MIN_ACTIVE_WEEK_COUNT; addedWeekCount += 1) {
+    // Each added week replaces the oldest week of the baseline.
+    const keptWorkouts = filterByWeeks(workouts, weekStart, BASELINE_WEEK_COUNT - addedWeekCount);
+    if (countActiveWeeks(keptWorkouts) + addedWeekCount >= MIN_ACTIVE_WEEK_COUNT) {
+      return addedWeekCount + 1;
+    }
+  }
+  return MIN_ACTIVE_WEEK_COUNT + 1;
 }
 
 /** Returns the bars of the load chart, which ends with `lastWeekStart`. */
@@ -92,6 +98,10 @@ export function listLoadWeeks(summaries: ReportSummary[], lastWeekStart: LocalDa
       loadStatus: summary?.loadStatus ?? null,
     };
   });
+}
+
+function countActiveWeeks(workouts: AnalyzedWorkout[]): number {
+  return new Set(workouts.map(({ localDate }) => getWeekStart(localDate))).size;
 }
 
 function sumTrainingLoad(workouts: AnalyzedWorkout[]): number {

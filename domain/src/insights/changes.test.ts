@@ -50,8 +50,8 @@ describe('compareTotals', () => {
 });
 
 it.each([
-  ['metric', '20 s faster than a month ago'],
-  ['imperial', '31 s faster than a month ago'],
+  ['metric', '20 s faster than the month before'],
+  ['imperial', '31 s faster than the month before'],
 ])('describes a pace change as the difference of the %s paces shown', (units, expectedText) => {
   expect(describePaceChange(338.4, 357.6, units)).toBe(expectedText);
 });

@@ -81,16 +81,16 @@ export function compareTotals(
   ];
 }
 
-/** Returns a phrase such as "19 s faster than a month ago". */
+/** Returns a phrase such as "19 s faster than the month before". */
 export function describePaceChange(
   paceSecPerKm: number,
   priorPaceSecPerKm: number,
   units: Units,
 ): string {
   const direction = classifyPaceChange(paceSecPerKm, priorPaceSecPerKm);
-  if (direction === 'steady') return 'About the same as a month ago';
+  if (direction === 'steady') return 'About the same as the month before';
   const differenceSec = Math.abs(
     roundReportPace(paceSecPerKm, units) - roundReportPace(priorPaceSecPerKm, units),
   );
-  return `${differenceSec} s ${direction} than a month ago`;
+  return `${differenceSec} s ${direction} than the month before`;
 }

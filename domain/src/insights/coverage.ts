@@ -6,6 +6,8 @@ import { sumWorkouts } from '../workout/totals';
 
 type Coverage = ReportDetails['coverage'];
 
+const MIN_MEASURED_FRACTION = 0.7;
+
 /** Divides the time of `workouts` by where its effort came from. */
 export function calculateCoverage(workouts: AnalyzedWorkout[]): Coverage {
   const sensorTotals = sumWorkouts(workouts.filter((workout) => !isEstimated(workout)));
@@ -15,6 +17,10 @@ export function calculateCoverage(workouts: AnalyzedWorkout[]): Coverage {
     estimatedSec: sumWorkouts(workouts.filter(isEstimated)).durationSec,
     noSignalSec: sensorTotals.durationSec - measuredSec,
   };
+}
+
+export function isSensorCoverageLow({ measuredSec, noSignalSec }: Coverage): boolean {
+  return measuredSec < MIN_MEASURED_FRACTION * (measuredSec + noSignalSec);
 }
 
 /** Formats as "88% measured · 11% estimated · 1% no signal", without the shares of 0%. */

@@ -20,7 +20,13 @@ it('does not celebrate the target in a load spike', () => {
   });
 });
 
-it('does not call an empty week a lighter one', () => {
+it('describes the load, which can be low in the week with the most points', () => {
+  expect(describeWeek({ workouts: 1, loadStatus: 'below' })).toBe(
+    'An easier week, below your usual range.',
+  );
+});
+
+it('does not call an empty week an easier one', () => {
   expect(describeWeek({ workouts: 0, loadStatus: 'below' })).toBe(
     'A quiet week, with no workouts.',
   );

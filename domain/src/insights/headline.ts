@@ -3,10 +3,11 @@ import { formatWeekPoints } from './formatFigures';
 import { isTargetMet, type TargetProgress } from './target';
 import type { LoadStatus, ReportSummary } from '../schemas/insightReport';
 
+/** Load and points can move in opposite directions, so no sentence speaks of the week's size. */
 const LOAD_SENTENCES: Record<LoadStatus, string> = {
-  below: 'A lighter week, below your usual range.',
+  below: 'An easier week, below your usual range.',
   within: 'A solid week, inside your usual range.',
-  above: 'A bigger week, above your usual range.',
+  above: 'A harder week, above your usual range.',
   spike: 'A sharp jump, well above your usual range.',
 };
 

@@ -13,9 +13,9 @@ it('has no target in a new week until its report appears', () => {
 });
 
 it.each([
-  [117.5, 106.4, '12 more than by last Thursday'],
-  [0, 24, '24 fewer than by last Thursday'],
-  [24.4, 23.6, 'The same as by last Thursday'],
+  [117.5, 106.4, '12 more than last week by Thursday'],
+  [0, 24, '24 fewer than last week by Thursday'],
+  [24.4, 23.6, 'The same as last week by Thursday'],
   [0, 0, 'Any workout gets the week started'],
 ])('describes %f points against %f as "%s"', (effortPoints, lastWeekPoints, expectedText) => {
   expect(describeWeekProgress(effortPoints, lastWeekPoints, '2027-01-14')).toBe(expectedText);

@@ -20,7 +20,7 @@ export function describeWeekProgress(
 ): string {
   if (effortPoints === 0 && lastWeekPoints === 0) return 'Any workout gets the week started';
   const difference = Math.round(effortPoints) - Math.round(lastWeekPoints);
-  const reference = `by last ${getWeekdayName(today)}`;
+  const reference = `last week by ${getWeekdayName(today)}`;
   if (difference === 0) return `The same as ${reference}`;
   return `${formatNumber(Math.abs(difference))} ${difference > 0 ? 'more' : 'fewer'} than ${reference}`;
 }

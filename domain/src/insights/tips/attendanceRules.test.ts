@@ -45,7 +45,7 @@ describe('resumed_after_inactivity', () => {
   it('does not advise holding a load above the usual range', () => {
     const { tip } = buildLastInsight([[{}], [{}], [], [], [{ minutes: 120 }]]);
 
-    expect(tip).toContain('let next week be a little lighter');
+    expect(tip).toContain('follow it with a lighter week');
   });
 
   it('is cleared by a second active week', () => {

@@ -45,7 +45,7 @@ export const ATTENDANCE_RULES = [
     matchWeek: ({ priorStats }) => (priorStats.lastWorkoutDate === null ? {} : null),
     renderTip: (_, summary) => ({
       title: 'Your starting point',
-      text: `You earned ${describeWeekTotals(summary)} in your first week. From here, your reports compare you only with yourself. Repeat this week before you add to it.`,
+      text: `You earned ${describeWeekTotals(summary)} in your first week. From here, your reports compare you only with yourself. Do the same again before you add more.`,
     }),
   }),
 
@@ -65,7 +65,7 @@ export const ATTENDANCE_RULES = [
     },
     renderTip({ inactiveDayCount }, { effortPoints, loadStatus }) {
       const action = isAboveUsualRange(loadStatus)
-        ? 'That’s a heavier load than before the break, so let next week be a little lighter.'
+        ? 'That’s a heavier load than before the break, so follow it with a lighter week.'
         : 'Starting again is the hard part. Hold this level for a week before you build on it.';
       return {
         title: 'Welcome back',

@@ -52,8 +52,8 @@ export const INTENSITY_RULES = [
     cooldownReportCount: 8,
     caution: {
       isCleared: (week) => !isIntensityHigh(measureEnduranceTime(week)),
-      clearedText: 'Zones 4 and 5 no longer take a large share of your cardio.',
-      unclearedText: 'Zones 4 and 5 still take a large share of your cardio.',
+      clearedText: 'Zones 4 and 5 no longer take a large share of your measured cardio.',
+      unclearedText: 'Zones 4 and 5 still take a large share of your measured cardio.',
     },
     paramsSchema: enduranceTimeSchema,
     matchWeek(week) {
@@ -62,7 +62,7 @@ export const INTENSITY_RULES = [
     },
     renderTip: ({ measuredSec, highIntensitySec }) => ({
       title: 'Make one workout easy',
-      text: `You spent ${formatNumber((100 * highIntensitySec) / measuredSec)}% of your measured cardio time in zones 4 and 5, where many endurance plans aim for about 20%. Next week, slow one hard workout down until you can chat.`,
+      text: `You spent ${formatNumber((100 * highIntensitySec) / measuredSec)}% of your measured cardio time in zones 4 and 5, where many endurance plans aim for about 20%. Slow one of your hard workouts down until you can chat.`,
     }),
   }),
 ];

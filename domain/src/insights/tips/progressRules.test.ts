@@ -9,13 +9,22 @@ import {
 
 const HARD_DAYS = [2, 3].map((dayIndex) => ({ type: 'hiit', dayIndex, minutes: 10, effort: 85 }));
 
+const LOW_COVERAGE_WEEK = [
+  {
+    segments: [
+      { durationSec: 1800, effort: 50 },
+      { durationSec: 1800, effort: null },
+    ],
+  },
+];
+
 describe('pace_improved', () => {
   const SLOW_WEEKS = repeatWeek(4, buildRunWeek(360));
   const FAST_WEEK = buildRunWeek(330);
 
   it.each([
-    ['metric', 'At effort 60 you now run 5:30 /km, 30 s faster than a month ago'],
-    ['imperial', 'At effort 60 you now run 8:51 /mi, 48 s faster than a month ago'],
+    ['metric', 'At effort 60 you now run 5:30 /km, 30 s faster than the month before'],
+    ['imperial', 'At effort 60 you now run 8:51 /mi, 48 s faster than the month before'],
   ])('names the %s pace and its change', (units, expectedText) => {
     const weeks = [...SLOW_WEEKS, ...repeatWeek(3, FAST_WEEK)];
 
@@ -32,6 +41,12 @@ describe('pace_improved', () => {
     const weeks = [...SLOW_WEEKS, FAST_WEEK, ...repeatWeek(2, [...FAST_WEEK, ...HARD_DAYS])];
 
     expect(listTipWeekIndexes(weeks, 'pace_improved')).toEqual([]);
+  });
+
+  it('does not apply to a week without a matching run', () => {
+    const weeks = [...SLOW_WEEKS, ...repeatWeek(2, FAST_WEEK), [...FAST_WEEK, ...HARD_DAYS]];
+
+    expect(listTipWeekIndexes([...weeks, [{ type: 'walk' }]], 'pace_improved')).toEqual([]);
   });
 
   it('skips the next 4 reports', () => {
@@ -54,6 +69,12 @@ describe('low_load_ratio', () => {
 
   it('does not apply when the target was met', () => {
     const weeks = [...repeatWeek(2, [{ effort: 80 }]), [{ minutes: 60, effort: 40 }]];
+
+    expect(listTipWeekIndexes(weeks, 'low_load_ratio')).toEqual([]);
+  });
+
+  it('does not apply when the sensor missed much of the week', () => {
+    const weeks = [...buildWeeks(60), LOW_COVERAGE_WEEK, ...buildWeeks(60), LOW_COVERAGE_WEEK];
 
     expect(listTipWeekIndexes(weeks, 'low_load_ratio')).toEqual([]);
   });
@@ -83,6 +104,7 @@ describe('guideline_shortfall', () => {
   it.each([
     ['after a week that met the guideline', [[{ minutes: 150 }], [{}]]],
     ['to strength weeks', repeatWeek(2, [{ type: 'strength' }])],
+    ['when the sensor missed much of the week', repeatWeek(3, LOW_COVERAGE_WEEK)],
     ['after a caution tip', [[{}], HARD_DAYS, [{ minutes: 45 }]]],
     ['above the usual range', [[{ type: 'strength' }], [{}], [{ minutes: 45 }]]],
   ])('does not apply %s', (_, weeks) => {

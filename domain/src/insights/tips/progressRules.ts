@@ -3,11 +3,13 @@ import { z } from 'zod';
 import { formatNumber, joinQuantity } from '../../format';
 import type { FollowUp, GuidelineProgress } from '../../schemas/insightReport';
 import { describePaceChange } from '../changes';
+import { calculateCoverage, isSensorCoverageLow } from '../coverage';
 import { formatLoadRatio, formatReportPace, formatWeekPoints } from '../formatFigures';
 import { calculateGuidelineProgress, isGuidelineMet } from '../guideline';
 import { classifyPaceChange } from '../paceTrend';
 import { isTargetMet } from '../target';
 import { isAboveUsualRange } from '../trainingLoad';
+import { filterByWeeks } from '../weeks';
 import type { AnalyzedWorkout } from '../workoutMetrics';
 import { describeNextStep } from './nextStep';
 import { defineTipRule } from './tipRule';
@@ -23,16 +25,17 @@ export const PROGRESS_RULES = [
       paceSecPerKm: z.number(),
       priorPaceSecPerKm: z.number(),
     }),
-    matchWeek({ paceTrend, followUp }) {
+    matchWeek({ weekStart, paceTrend, followUp }) {
       if (!paceTrend || isCautionUncleared(followUp)) return null;
-      const { effort, paceSecPerKm, priorPaceSecPerKm } = paceTrend;
+      const { effort, runs, paceSecPerKm, priorPaceSecPerKm } = paceTrend;
+      if (filterByWeeks(runs, weekStart).length === 0) return null;
       if (paceSecPerKm === null || priorPaceSecPerKm === null) return null;
       const isFaster = classifyPaceChange(paceSecPerKm, priorPaceSecPerKm) === 'faster';
       return isFaster ? { effort, paceSecPerKm, priorPaceSecPerKm } : null;
     },
     renderTip: ({ effort, paceSecPerKm, priorPaceSecPerKm }, _, units) => ({
       title: 'Faster at the same effort',
-      text: `At effort ${effort} you now run ${joinQuantity(formatReportPace(paceSecPerKm, units))}, ${describePaceChange(paceSecPerKm, priorPaceSecPerKm, units)}. The past month’s routine is working, so keep it.`,
+      text: `At effort ${effort} you now run ${joinQuantity(formatReportPace(paceSecPerKm, units))}, ${describePaceChange(paceSecPerKm, priorPaceSecPerKm, units)}. Your routine is working, so keep it.`,
     }),
   }),
 
@@ -40,8 +43,9 @@ export const PROGRESS_RULES = [
     code: 'low_load_ratio',
     cooldownReportCount: 2,
     paramsSchema: z.object({ loadRatio: z.number() }),
-    matchWeek({ load: { loadStatus, loadRatio }, totals, target, priorSummary }) {
+    matchWeek({ workouts, load: { loadStatus, loadRatio }, totals, target, priorSummary }) {
       if (loadStatus !== 'below' || loadRatio === null || !priorSummary) return null;
+      if (isSensorCoverageLow(calculateCoverage(workouts))) return null;
       const isFirstMiss = isTargetMet(priorSummary) && !isTargetMet({ ...totals, target });
       return isFirstMiss ? { loadRatio } : null;
     },
@@ -97,6 +101,7 @@ function isCautionUncleared(followUp: FollowUp | null): boolean {
 }
 
 function findActiveMinutesShortfall(weekWorkouts: AnalyzedWorkout[]): GuidelineProgress | null {
+  if (isSensorCoverageLow(calculateCoverage(weekWorkouts))) return null;
   const progress = calculateGuidelineProgress(weekWorkouts);
   if (!progress || progress.kind === 'strengthDays') return null;
   return isGuidelineMet(progress) ? null : progress;

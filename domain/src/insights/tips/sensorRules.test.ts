@@ -22,6 +22,12 @@ describe('max_hr_exceeded', () => {
     expect(listTipWeekIndexes(weeks, 'max_hr_exceeded')).toEqual([1, 6]);
   });
 
+  it('does not apply when a later workout has a raised maximum', () => {
+    const week = [...EXCESS_WEEK, { dayIndex: 3, profile: { ...TEST_PROFILE, maxHr: 190 } }];
+
+    expect(listTipWeekIndexes([FIRST_WEEK, week], 'max_hr_exceeded')).toEqual([]);
+  });
+
   it('gets no follow-up, because it is not a caution', () => {
     expect(buildLastInsight([FIRST_WEEK, EXCESS_WEEK, [{}]]).followUp).toBeNull();
   });

@@ -4,11 +4,9 @@ import { formatDuration } from '../../format';
 import { getWeekdayName } from '../../localDate';
 import { findMaxBy } from '../../math';
 import { localDateSchema } from '../../schemas/common';
-import { calculateCoverage } from '../coverage';
+import { calculateCoverage, isSensorCoverageLow } from '../coverage';
 import { MAX_HR_EXCESS_SEC } from '../workoutMetrics';
 import { defineTipRule } from './tipRule';
-
-const MIN_MEASURED_FRACTION = 0.7;
 
 export const SENSOR_RULES = [
   defineTipRule({
@@ -16,8 +14,10 @@ export const SENSOR_RULES = [
     cooldownReportCount: 4,
     paramsSchema: z.object({ localDate: localDateSchema, excessHr: z.int(), maxHr: z.int() }),
     matchWeek({ workouts }) {
+      // The user may have raised the maximum during the week.
+      const latestMaxHr = workouts.at(-1)?.profile.maxHr ?? 0;
       const excesses = workouts.flatMap(({ localDate, excessHr, profile: { maxHr } }) =>
-        excessHr === null ? [] : [{ localDate, excessHr, maxHr }],
+        excessHr !== null && excessHr > latestMaxHr ? [{ localDate, excessHr, maxHr }] : [],
       );
       return findMaxBy(excesses, ({ excessHr }) => excessHr);
     },
@@ -32,9 +32,10 @@ export const SENSOR_RULES = [
     cooldownReportCount: 4,
     paramsSchema: z.object({ noSignalSec: z.int(), sensorSec: z.int() }),
     matchWeek({ workouts }) {
-      const { measuredSec, noSignalSec } = calculateCoverage(workouts);
-      const sensorSec = measuredSec + noSignalSec;
-      return measuredSec < MIN_MEASURED_FRACTION * sensorSec ? { noSignalSec, sensorSec } : null;
+      const coverage = calculateCoverage(workouts);
+      if (!isSensorCoverageLow(coverage)) return null;
+      const { measuredSec, noSignalSec } = coverage;
+      return { noSignalSec, sensorSec: measuredSec + noSignalSec };
     },
     renderTip: ({ noSignalSec, sensorSec }) => ({
       title: 'Your monitor dropped out',

@@ -59,8 +59,8 @@ export const SPIKE_RULES = [
       return baseline && { loadRatio, baselinePoints: baseline.effortPoints };
     },
     renderTip: ({ loadRatio, baselinePoints }, { effortPoints }) => ({
-      title: 'Make next week easier',
-      text: `Your training load was ${formatLoadRatio(loadRatio)} your usual, with ${formatWeekPoints(effortPoints)} against a recent average of ${formatNumber(baselinePoints)}. Fitness grows while you recover, so follow it with an easier week.`,
+      title: 'Time for an easier week',
+      text: `Your training load was ${formatLoadRatio(loadRatio)} your usual, with ${formatWeekPoints(effortPoints)} against a recent average of ${formatNumber(baselinePoints)}. Fitness grows while you recover, so ease off for a week.`,
     }),
   }),
 ];

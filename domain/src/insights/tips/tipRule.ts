@@ -11,7 +11,8 @@ export interface TipInput extends WeekAnalysis {
 
 /**
  * `text` has one of the user's own numbers, a comparison and one action. It never raises volume
- * and intensity together, diagnoses, predicts injury or mentions weight.
+ * and intensity together, diagnoses, predicts injury or mentions weight. A report can be read on
+ * any later day, so a tip never says "last week", "this week" or "next week".
  */
 export interface Tip {
   title: string;

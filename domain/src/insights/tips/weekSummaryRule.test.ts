@@ -41,12 +41,29 @@ describe('the next step', () => {
       'like this one will meet your next target of 45',
     ],
     ['is in minutes when the target is higher', [100, 60], '36 points takes about 15 more minutes'],
-    ['is not in minutes when the target is far off', [100, 10], 'build back toward 25 points'],
+    ['is not in minutes when the target is far off', [100, 10], 'Build back toward 25 points'],
     ['mentions a target that fell', [100, 86], 'Your target eases to 42 points'],
-    ['is less after a week above the usual range', [40, 40, 56], 'no need to match this week'],
+    ['is less after a week above the usual range', [40, 40, 56], 'no need to repeat that load'],
   ])('%s', (_, weeklyMinutes, expectedText) => {
     const weeks = weeklyMinutes.map((minutes) => buildWeek(minutes));
 
     expect(buildLastInsight(weeks).tip).toContain(expectedText);
+  });
+
+  it('does not ask for more at an effort that took the load above the usual range', () => {
+    const weeks = [...repeatWeek(2, buildWeek(100)), [{ minutes: 45, effort: 90 }]];
+
+    expect(buildLastInsight(weeks).tip).toContain(
+      'Reach your next target of 42 points at an easier',
+    );
+  });
+
+  it('leaves time without a signal out of the minutes that the target takes', () => {
+    const segments = [
+      { durationSec: 3600, effort: 50 },
+      { durationSec: 1500, effort: null },
+    ];
+
+    expect(buildLastInsight([buildWeek(100), [{ segments }]]).tip).toContain('15 more minutes');
   });
 });

@@ -9,7 +9,7 @@ async function openLatestReport(app, user) {
 }
 
 /** Scrolls the card that has the heading `title` to the top of the screen. */
-function scrollToCard(app, title: string | RegExp) {
+function scrollToCard(app, title: string) {
   return app.getByRole('heading', title).evaluate((heading) => {
     heading.style.scrollMarginTop = '18px';
     heading.scrollIntoView();
@@ -38,7 +38,10 @@ test('Weekly report', async ({ app, captureScreen }) => {
   await scrollToCard(app, 'Training load');
   await captureScreen('report-load');
 
-  await scrollToCard(app, 'Peak efforts');
+  await scrollToCard(app, 'Pace at the same effort');
+  await captureScreen('report-pace');
+
+  await scrollToCard(app, 'Highlights');
   await captureScreen('report-highlights');
 
   await app.pressButton('About: Training load');
@@ -54,7 +57,7 @@ test('Weekly report', async ({ app, captureScreen }) => {
   await app.pressButton('Close');
 
   await app.pressButton(/^Week of 30 November/);
-  await expect(app.getByText('Make next week easier')).toBeVisible();
+  await expect(app.getByText('Time for an easier week')).toBeVisible();
   await captureScreen('report-load-spike');
 });
 

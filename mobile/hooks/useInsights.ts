@@ -1,6 +1,5 @@
-import { HOUR_MS, SECOND_MS } from '@exerta/domain/clock';
+import { SECOND_MS } from '@exerta/domain/clock';
 import { findCurrentTarget } from '@exerta/domain/insights/weekProgress';
-import { addWeeks, REPORT_HOUR } from '@exerta/domain/insights/weeks';
 import { getWeekStart, type LocalDate } from '@exerta/domain/localDate';
 import type { Page } from '@exerta/domain/schemas/common';
 import type { Insight, InsightDetail } from '@exerta/domain/schemas/insight';
@@ -16,11 +15,10 @@ import { useEffect, useMemo } from 'react';
 import { getStatusCode, isNetworkError } from '@/api/errors';
 import { fetchInsight, fetchInsights, INSIGHT_KEYS, markInsightRead } from '@/api/insights';
 import { CURSOR_PAGING } from '@/api/paging';
-import { getDeviceDate } from '@/helper/dates';
 
 import { buildListState, type ListState, type QueryState } from './queryState';
 import { useAccount } from './useAccount';
-import { useCurrentMinute, useToday } from './useClock';
+import { useToday } from './useClock';
 import { useOutboxItems } from './useOutbox';
 import { useIsOnline } from './useRuntime';
 
@@ -70,12 +68,6 @@ export function useCurrentTarget(): number | null {
   return findCurrentTarget(useInsightList().data ?? [], useToday());
 }
 
-/** Returns the Monday on which the next report appears. */
-export function useNextReportDate(): LocalDate {
-  const date = getDeviceDate(useCurrentMinute() - REPORT_HOUR * HOUR_MS);
-  return addWeeks(getWeekStart(date), 1);
-}
-
 /** Returns whether the outbox holds a workout change that `insight` does not reflect yet. */
 export function useHasUnsyncedWorkouts({ weekStart, weekWorkouts }: InsightDetail): boolean {
   return useOutboxItems().some(({ mutation }) => {
@@ -86,7 +78,10 @@ export function useHasUnsyncedWorkouts({ weekStart, weekWorkouts }: InsightDetai
   });
 }
 
-/** The server regenerates a report in a job, just after the refetch that a saved workout causes. */
+/**
+ * The server regenerates a report in a job, just after the refetch that a saved workout causes.
+ * Setting `refetchInterval` instead would replace the query client's retry of failed queries.
+ */
 function useRefetchWhileStale(
   isStale: boolean,
   refetch: (options: { cancelRefetch: boolean }) => Promise<unknown>,

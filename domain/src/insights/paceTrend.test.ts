@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { classifyPaceChange } from './paceTrend';
+import { classifyPaceChange, listPaceWindows } from './paceTrend';
 import { buildLastInsight, buildRunWeek, repeatWeek } from '../../test/insightBuilders';
 
 it('compares the median pace of the last four weeks with that of the four before', () => {
@@ -11,6 +11,15 @@ it('compares the median pace of the last four weeks with that of the four before
     paceSecPerKm: expect.closeTo(340),
     priorPaceSecPerKm: expect.closeTo(360),
   });
+});
+
+it('dates the two windows back from the end of the reported week', () => {
+  const { paceTrend, weekStart } = buildLastInsight(repeatWeek(8, buildRunWeek(360)));
+
+  expect(listPaceWindows(paceTrend, weekStart)).toMatchObject([
+    { startDate: '2026-11-09', endDate: '2026-12-06' },
+    { startDate: '2026-12-07', endDate: '2027-01-03' },
+  ]);
 });
 
 it('needs three runs for a pace', () => {

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../localDate';
+import { addDays, type LocalDate } from '../localDate';
 import { calculateMedian, calculateSum } from '../math';
 import { addWeeks, filterByWeeks } from './weeks';
 import { hasDistance, type AnalyzedWorkout, type WorkoutWithDistance } from './workoutMetrics';
@@ -13,6 +13,13 @@ const MIN_MEASURED_FRACTION = 0.9;
 const MAX_CLIMB_M_PER_KM = 15;
 const EFFORT_TOLERANCE = 3;
 const MIN_CHANGE_FRACTION = 0.05;
+
+/** Four weeks, from `startDate` through `endDate`, and their median pace. */
+interface PaceWindow {
+  startDate: LocalDate;
+  endDate: LocalDate;
+  paceSecPerKm: number;
+}
 
 /**
  * Returns null for a user without comparable runs. Runs are selected by effort, because scaling
@@ -45,6 +52,14 @@ export function calculatePaceTrend(
   };
 }
 
+/** Returns the windows that have a pace in the report of `weekStart`, oldest first. */
+export function listPaceWindows(trend: PaceTrend, weekStart: LocalDate): PaceWindow[] {
+  return [
+    buildPaceWindow(addWeeks(weekStart, -WINDOW_WEEK_COUNT), trend.priorPaceSecPerKm),
+    buildPaceWindow(weekStart, trend.paceSecPerKm),
+  ].filter((paceWindow) => paceWindow !== null);
+}
+
 /** Weather and terrain move pace by a few percent, so a smaller change counts as `steady`. */
 export function classifyPaceChange(
   paceSecPerKm: number,
@@ -53,6 +68,12 @@ export function classifyPaceChange(
   const changeFraction = (paceSecPerKm - priorPaceSecPerKm) / priorPaceSecPerKm;
   if (Math.abs(changeFraction) < MIN_CHANGE_FRACTION) return 'steady';
   return changeFraction < 0 ? 'faster' : 'slower';
+}
+
+function buildPaceWindow(lastWeekStart: LocalDate, paceSecPerKm: number | null): PaceWindow | null {
+  if (paceSecPerKm === null) return null;
+  const startDate = addWeeks(lastWeekStart, 1 - WINDOW_WEEK_COUNT);
+  return { startDate, endDate: addDays(lastWeekStart, 6), paceSecPerKm };
 }
 
 function calculateWindowPace(runs: PaceTrend['runs']): number | null {

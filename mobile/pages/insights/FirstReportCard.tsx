@@ -1,17 +1,19 @@
-import { REPORT_HOUR } from '@exerta/domain/insights/weeks';
+import { addWeeks, REPORT_HOUR } from '@exerta/domain/insights/weeks';
+import { getWeekStart } from '@exerta/domain/localDate';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { formatLocalDate, formatTimeOfDay } from '@/helper/dates';
-import { useNextReportDate } from '@/hooks/useInsights';
+import { formatLocalDate, formatTimeOfDay, getDeviceDate } from '@/helper/dates';
+import { useUser } from '@/hooks/useUser';
 
 import { StartWorkoutButton } from '../recording/StartWorkoutButton';
 
 export function FirstReportCard(): ReactNode {
-  const reportDate = useNextReportDate();
+  const signUpDate = getDeviceDate(useUser().createdAt);
+  const reportDate = addWeeks(getWeekStart(signUpDate), 1);
   const reportTime = formatTimeOfDay(parseISO(reportDate).setHours(REPORT_HOUR));
   return (
     <Card title="Your first report arrives">

@@ -12,14 +12,14 @@ function stubLastWeek() {
   return stubInsights(buildInsights([[{ minutes: 100 }]]));
 }
 
-function renderInsightsTab() {
-  return renderScreen('Tabs', { screen: 'Insights' });
+function renderInsightsTab(user = {}) {
+  return renderScreen('Tabs', { screen: 'Insights' }, { user });
 }
 
-it('says when the first report arrives', async () => {
+it('announces the first report for the Monday after sign-up', async () => {
   stubInsights([]);
 
-  await renderInsightsTab();
+  await renderInsightsTab({ createdAt: '2027-01-04T03:00:00-05:00' });
 
   expect(screen.getByText(/^Monday 11 January at 0?6:00/)).toBeOnTheScreen();
 });

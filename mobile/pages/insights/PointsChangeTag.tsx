@@ -18,7 +18,7 @@ export function PointsChangeTag({
   const color = isOnHero ? 'white' : 'muted';
   if (deltaPct === null) return null;
   if (deltaPct === 0)
-    return <Tag color={color} label={isOnHero ? 'Level on last week' : 'Level'} />;
+    return <Tag color={color} label={isOnHero ? 'Same as prior week' : 'Level'} />;
 
   const percent = `${formatNumber(Math.abs(deltaPct))}%`;
   return (
@@ -26,7 +26,7 @@ export function PointsChangeTag({
       <Tag
         color={color}
         icon={deltaPct > 0 ? 'arrow-up' : 'arrow-down'}
-        label={isOnHero ? `${percent} on last week` : percent}
+        label={isOnHero ? `${percent} on prior week` : percent}
       />
     </View>
   );

@@ -71,7 +71,12 @@ function DayColumn({
         disabled={isRestDay}
         onPress={() => setIsSheetOpen(true)}
         className="flex-1 items-center justify-end gap-0.5">
-        <Text variant="caption" weight="medium" color={isRestDay ? 'muted' : 'text'}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color={isRestDay ? 'muted' : 'text'}
+          numberOfLines={1}
+          adjustsFontSizeToFit>
           {isRestDay ? 'Rest' : points}
         </Text>
         {children}

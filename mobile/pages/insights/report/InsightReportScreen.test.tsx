@@ -29,6 +29,19 @@ it('shows a lifter without a monitor only the cards that apply', async () => {
   expect(screen.queryByText(/Pace at|Peak efforts|active minutes|Distance/)).not.toBeOnTheScreen();
 });
 
+it('shows no totals for an empty week', async () => {
+  await renderReport([[{}], []]);
+
+  expect(screen.getByText('A quiet week, with no workouts.')).toBeOnTheScreen();
+  expect(screen.queryByText('Calories')).not.toBeOnTheScreen();
+});
+
+it('names the week of the next target by its dates', async () => {
+  await renderReport([[{}]]);
+
+  expect(screen.getByText('Target for 4 – 10 January')).toBeOnTheScreen();
+});
+
 it('shows distance and pace in imperial units', async () => {
   await renderReport(repeatWeek(3, buildRunWeek(360)), { units: 'imperial' });
 

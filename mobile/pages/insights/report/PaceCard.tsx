@@ -12,9 +12,9 @@ import { useUser } from '@/hooks/useUser';
 
 import { Figure } from './Figure';
 import { InfoButton } from './InfoButton';
-import { PaceChart } from './PaceChart';
+import { PaceChart, type PaceChartProps } from './PaceChart';
 
-export function PaceCard({ paceTrend }: { paceTrend: PaceTrend }): ReactNode {
+export function PaceCard({ paceTrend, weekStart }: PaceChartProps): ReactNode {
   const { effort, runs, paceSecPerKm, missingRunCount } = paceTrend;
   return (
     <Card title="Pace at the same effort" accessory={<InfoButton topic="pace" />}>
@@ -26,7 +26,7 @@ export function PaceCard({ paceTrend }: { paceTrend: PaceTrend }): ReactNode {
       ) : (
         <CurrentPace {...paceTrend} paceSecPerKm={paceSecPerKm} />
       )}
-      {runs.length > 1 && <PaceChart runs={runs} />}
+      {runs.length > 1 && <PaceChart paceTrend={paceTrend} weekStart={weekStart} />}
     </Card>
   );
 }

@@ -1,70 +1,99 @@
 import { joinQuantity } from '@exerta/domain/format';
 import { formatReportPace } from '@exerta/domain/insights/formatFigures';
+import { listPaceWindows } from '@exerta/domain/insights/paceTrend';
+import type { LocalDate } from '@exerta/domain/localDate';
 import type { PaceTrend } from '@exerta/domain/schemas/insightReport';
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Circle, Polyline, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 
 import { useLayoutWidth } from '@/components/charts/useLayoutWidth';
+import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { useUser } from '@/hooks/useUser';
 
 import { DateAxis } from './DateAxis';
 
-const CHART_HEIGHT = 72;
-const POINT_RADIUS = 2.5;
-const LAST_POINT_RADIUS = 5;
+const CHART_HEIGHT = 120;
+const CHART_INSET = 8;
 
 /** Keeps a difference of a few seconds from filling the chart's height. */
 const PACE_PADDING_SEC = 8;
 
-/** The pace of each of `runs` by date, with faster runs higher. */
-export function PaceChart({ runs }: Pick<PaceTrend, 'runs'>): ReactNode {
+export interface PaceChartProps {
+  paceTrend: PaceTrend;
+  weekStart: LocalDate;
+}
+
+/** A dot for each run and a line for each four-week median, with faster paces higher. */
+export function PaceChart({ paceTrend, weekStart }: PaceChartProps): ReactNode {
   const colors = useThemeColors();
   const { units } = useUser();
   const { width, onLayout } = useLayoutWidth();
 
-  const times = runs.map((run) => Date.parse(run.localDate));
+  const { runs } = paceTrend;
+  const paceWindows = listPaceWindows(paceTrend, weekStart);
+  const dates = [
+    ...runs.map((run) => run.localDate),
+    ...paceWindows.flatMap(({ startDate, endDate }) => [startDate, endDate]),
+  ].sort();
+  const times = dates.map((date) => Date.parse(date));
+  const scaleX = scaleLinear(
+    [Math.min(...times), Math.max(...times)],
+    [CHART_INSET, width - CHART_INSET],
+  );
+
   const paces = runs.map((run) => run.paceSecPerKm);
   const fastestPace = Math.min(...paces);
   const slowestPace = Math.max(...paces);
-  const scaleX = scaleLinear(
-    [Math.min(...times), Math.max(...times)],
-    [LAST_POINT_RADIUS, width - LAST_POINT_RADIUS],
-  );
-  const scaleY = scaleLinear(
-    [fastestPace - PACE_PADDING_SEC, slowestPace + PACE_PADDING_SEC],
-    [LAST_POINT_RADIUS, CHART_HEIGHT - LAST_POINT_RADIUS],
-  );
-  const points = runs.map((run) => ({
-    x: scaleX(Date.parse(run.localDate)),
-    y: scaleY(run.paceSecPerKm),
-  }));
-  const paceRange = `${formatReportPace(fastestPace, units).value} – ${joinQuantity(formatReportPace(slowestPace, units))}`;
-  const caption = `${runs.length} runs at ${paceRange}`;
+  const axisPaces = [fastestPace - PACE_PADDING_SEC, slowestPace + PACE_PADDING_SEC];
+  const scaleY = scaleLinear(axisPaces, [CHART_INSET, CHART_HEIGHT - CHART_INSET]);
+  const paceRange = `${formatReportPace(fastestPace, units).value} to ${joinQuantity(formatReportPace(slowestPace, units))}`;
 
   return (
-    <View accessible role="img" aria-label={caption} className="gap-1.5" onLayout={onLayout}>
-      <Svg width="100%" height={CHART_HEIGHT}>
-        <Polyline
-          points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
-          fill="none"
-          stroke={colors.primary}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-        {points.map(({ x, y }, index) => (
-          <Circle
-            key={index}
-            cx={x}
-            cy={y}
-            r={index === points.length - 1 ? LAST_POINT_RADIUS : POINT_RADIUS}
-            fill={colors.primaryText}
-          />
+    <View
+      accessible
+      role="img"
+      aria-label={`${runs.length} runs at ${paceRange}`}
+      className="flex-row gap-2">
+      <View className="justify-between" style={{ height: CHART_HEIGHT }}>
+        {axisPaces.map((pace) => (
+          <Text key={pace} variant="caption" weight="medium" color="muted">
+            {formatReportPace(pace, units).value}
+          </Text>
         ))}
-      </Svg>
-      <DateAxis dates={runs.map((run) => run.localDate)} caption={caption} />
+      </View>
+      <View className="flex-1" onLayout={onLayout}>
+        <Svg width="100%" height={CHART_HEIGHT}>
+          {axisPaces.map((pace) => (
+            <Path key={pace} d={`M0 ${scaleY(pace)} H${width}`} stroke={colors.border} />
+          ))}
+          {runs.map(({ localDate, paceSecPerKm }, index) => (
+            <Circle
+              key={index}
+              cx={scaleX(Date.parse(localDate))}
+              cy={scaleY(paceSecPerKm)}
+              r={3.5}
+              fill={colors.primary}
+              fillOpacity={0.7}
+            />
+          ))}
+          {paceWindows.map(({ startDate, endDate, paceSecPerKm }) => (
+            <Path
+              key={startDate}
+              d={`M${scaleX(Date.parse(startDate))} ${scaleY(paceSecPerKm)} H${scaleX(Date.parse(endDate))}`}
+              stroke={colors.text}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+            />
+          ))}
+        </Svg>
+        <DateAxis
+          dates={dates}
+          caption={paceWindows.length > 0 ? 'Line: your 4-week pace' : undefined}
+        />
+      </View>
     </View>
   );
 }

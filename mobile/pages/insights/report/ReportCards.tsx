@@ -43,7 +43,7 @@ export function ReportCards({ insight, onOpenWeek }: ReportCardsProps): ReactNod
       )}
       <HeadlineCard insight={insight} />
       <TipCard insight={insight} />
-      <TotalTiles totals={insight.totals} priorTotals={insight.priorTotals} />
+      {hasWorkouts && <TotalTiles totals={insight.totals} priorTotals={insight.priorTotals} />}
       {insight.activityTotals.length > 1 && <ActivitySplitCard insight={insight} />}
       {hasWorkouts && <DayByDayCard days={insight.days} workouts={insight.weekWorkouts} />}
       {insight.loadWeeks.some((week) => week.trainingLoad > 0) && (
@@ -51,8 +51,10 @@ export function ReportCards({ insight, onOpenWeek }: ReportCardsProps): ReactNod
       )}
       {hasWorkouts && (
         <>
-          <ZoneTimeCard zoneSec={insight.zoneSec} priorTotals={insight.priorTotals} />
-          {insight.paceTrend && <PaceCard paceTrend={insight.paceTrend} />}
+          <ZoneTimeCard zoneSec={insight.zoneSec} priorZoneSec={insight.priorTotals.zoneSec} />
+          {insight.paceTrend && (
+            <PaceCard paceTrend={insight.paceTrend} weekStart={insight.weekStart} />
+          )}
           {insight.peakEfforts.length > 0 && <PeakEffortsCard peakEfforts={insight.peakEfforts} />}
           {insight.guideline && <GuidelineCard progress={insight.guideline} />}
           <HighlightsCard insight={insight} />

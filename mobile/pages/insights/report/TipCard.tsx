@@ -1,4 +1,5 @@
 import { formatWeekPoints } from '@exerta/domain/insights/formatFigures';
+import { addWeeks } from '@exerta/domain/insights/weeks';
 import type { InsightDetail } from '@exerta/domain/schemas/insight';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -9,12 +10,15 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { formatWeekRange } from '@/helper/dates';
+import { useToday } from '@/hooks/useClock';
 
 import { InfoButton } from './InfoButton';
 
 export function TipCard({ insight }: { insight: InsightDetail }): ReactNode {
   const navigation = useNavigation();
-  const { tipCode, tipTitle, tip, followUp, nextTarget } = insight;
+  const today = useToday();
+  const { weekStart, tipCode, tipTitle, tip, followUp, nextTarget } = insight;
   return (
     <Card>
       <View className="flex-row gap-3">
@@ -38,7 +42,7 @@ export function TipCard({ insight }: { insight: InsightDetail }): ReactNode {
         <View className="flex-row items-center gap-2 rounded-tile bg-primary/[0.14] px-3.5 py-3">
           <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
             <Text variant="label" weight="medium">
-              Next week’s target
+              Target for {formatWeekRange(addWeeks(weekStart, 1), today)}
             </Text>
             <Text weight="bold">{formatWeekPoints(nextTarget)}</Text>
           </View>
@@ -54,7 +58,7 @@ export function TipCard({ insight }: { insight: InsightDetail }): ReactNode {
           />
           <Text variant="label" color="muted" className="flex-1">
             <Text variant="label" weight="semibold">
-              Since last week’s tip:
+              Since the previous tip:
             </Text>{' '}
             {followUp.text}
           </Text>

@@ -28,7 +28,8 @@ interface TrainingLoadCardProps {
 }
 
 export function TrainingLoadCard({ insight, onOpenWeek }: TrainingLoadCardProps): ReactNode {
-  const { loadRatio, loadStatus, missingBaselineWeekCount } = insight;
+  const { loadRatio, loadStatus, loadWeeks, missingBaselineWeekCount } = insight;
+  const hasEarlierReport = loadWeeks.slice(0, -1).some((week) => week.hasReport);
   return (
     <Card title="Training load" accessory={<InfoButton topic="load" />}>
       {loadRatio === null || loadStatus === null ? (
@@ -42,7 +43,7 @@ export function TrainingLoadCard({ insight, onOpenWeek }: TrainingLoadCardProps)
           <Tag {...STATUS_TAGS[loadStatus]} />
         </View>
       )}
-      <LoadChart weeks={insight.loadWeeks} onOpenWeek={onOpenWeek} />
+      {hasEarlierReport && <LoadChart weeks={loadWeeks} onOpenWeek={onOpenWeek} />}
     </Card>
   );
 }

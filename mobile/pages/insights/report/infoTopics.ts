@@ -40,14 +40,14 @@ export const INFO_TOPICS = {
     title: 'Pace at the same effort',
     paragraphs: [
       'Running faster without working harder is one of the clearest signs of growing fitness.',
-      'The line shows your runs of the last 12 weeks that were within 3 of your typical effort, with faster ones higher. A run counts if it was outdoors, fairly flat, at least 20 minutes long and recorded with a monitor.',
-      'The figure is the middle pace of the last four weeks, compared with the four before. Each needs three runs. Heat, wind and sleep move your pace too, so a change under 5% reads as about the same.',
+      'The dots are your runs of the last 12 weeks that were within 3 of your typical effort, with faster ones higher. A run counts if it was outdoors, fairly flat, at least 20 minutes long and recorded with a monitor.',
+      'The figure is the middle pace of the last four weeks, compared with the four before. Each is drawn as a line and needs three runs. Heat, wind and sleep move your pace too, so a change under 5% reads as about the same.',
     ],
   },
   peaks: {
     title: 'Peak efforts',
     paragraphs: [
-      'The highest average effort you held for 1, 5 and 20 minutes this week, beside your highest in the 12 weeks before.',
+      'The highest average effort you held for 1, 5 and 20 minutes during the week, beside your highest in the 12 weeks before.',
       'Only stretches that your monitor measured without a gap count. A peak shows how hard you pushed, not how fit you are, so lower ones in an easy week are just right.',
     ],
   },

@@ -22,10 +22,11 @@ export async function seedChallenges(
 ): Promise<void> {
   const participantsByTitle: Record<string, SeedUser[]> = {
     'Get moving': [runner, beginner, hiker, lifter],
-    'Steady 150': [coach, cyclist],
-    'Hard hour': [runner, coach, cyclist, lifter, stranger],
+    'Steady 150': [runner, coach, cyclist, lifter, stranger],
+    'Hard twenty': [runner, lifter],
+    'Hard hour': [coach, cyclist],
     'Active month': [beginner, hiker],
-    'To the max': [runner, coach],
+    'To the max': [coach],
     'Tempo fortnight': [coach, cyclist],
   };
 

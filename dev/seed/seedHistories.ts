@@ -30,7 +30,7 @@ async function seedHistory(
   buildWeek: (weekIndex: number, profile: WorkoutProfile) => ScheduledWorkout[],
 ): Promise<SeedUser> {
   const today = getLocalDate(context.clock.now(), timeZone);
-  const firstMonday = addDays(getWeekStart(today), -7 * PAST_WEEK_COUNT);
+  const firstMonday = addWeeks(getWeekStart(today), -PAST_WEEK_COUNT);
   const user = await createSeedUser(
     context,
     account,

@@ -11,19 +11,38 @@ export interface ScheduledWorkout {
   content: WorkoutContent;
 }
 
-/**
- * Relative volume of the weekday runs, oldest first: blocks with recovery weeks, and one week that
- * is too big.
- */
-const RUNNER_VOLUMES = [
-  0.8, 0.85, 0.9, 0.7, 0.9, 0.95, 1, 0.9, 1, 0.55, 1.9, 0.95, 1.05, 1.1, 0.95, 1.05, 1,
+interface RunnerWeek {
+  /** Scales the weekday runs. */
+  volume: number;
+  longRunMinutes: number;
+  /** Scales the speed at the same effort. */
+  fitness: number;
+  hasHiit?: boolean;
+}
+
+/** Oldest first, ending with the current week. A comment names the tip that the week earns. */
+const RUNNER_WEEKS: RunnerWeek[] = [
+  { volume: 0.85, longRunMinutes: 66, fitness: 0.92 },
+  { volume: 0.9, longRunMinutes: 72, fitness: 0.925 },
+  { volume: 0.85, longRunMinutes: 68, fitness: 0.92 },
+  { volume: 0.7, longRunMinutes: 55, fitness: 0.935 },
+  { volume: 0.9, longRunMinutes: 70, fitness: 0.94 },
+  { volume: 0.95, longRunMinutes: 66, fitness: 0.935, hasHiit: true }, // consecutive_hard_days
+  { volume: 1, longRunMinutes: 76, fitness: 0.95 },
+  { volume: 0.9, longRunMinutes: 68, fitness: 0.96 },
+  { volume: 1.05, longRunMinutes: 82, fitness: 0.95 },
+  { volume: 0.55, longRunMinutes: 45, fitness: 0.935 }, // low_load_ratio
+  { volume: 1.9, longRunMinutes: 80, fitness: 0.925 }, // load_spike
+  { volume: 0.95, longRunMinutes: 72, fitness: 0.945 },
+  { volume: 1.15, longRunMinutes: 76, fitness: 0.975 },
+  { volume: 1.15, longRunMinutes: 100, fitness: 0.995 }, // long_run_spike
+  { volume: 1.1, longRunMinutes: 78, fitness: 0.985 },
+  { volume: 1, longRunMinutes: 84, fitness: 1.01 }, // pace_improved
+  { volume: 1.1, longRunMinutes: 88, fitness: 1 },
 ];
 
-/** The last full week's long run is a record, and too big a step. */
-const LONG_RUN_MINUTES = [60, 64, 68, 55, 68, 72, 76, 68, 78, 45, 80, 72, 78, 84, 70, 105, 80];
-
-/** In this week HIIT replaces lifting on the day after the intervals, which earns a caution tip. */
-const HIIT_WEEK_INDEX = 14;
+/** Weather and sleep move the speed of a single run by up to this fraction. */
+const DAILY_SPEED_VARIATION = 0.04;
 
 /** Every fourth week has a ride without the monitor. */
 const SATURDAY_RIDE: ScheduledWorkout = {
@@ -44,8 +63,10 @@ const SATURDAY_RIDE: ScheduledWorkout = {
 const BEGINNER_WALK_COUNTS = [1, 2, 2, 2, 3, 2, 0, 0, 1, 2, 2, 3, 2, 3, 3, 3, 3];
 
 export function buildRunnerWeek(weekIndex: number, profile: WorkoutProfile): ScheduledWorkout[] {
-  const volume = RUNNER_VOLUMES[weekIndex] ?? 1;
-  const longRunMinutes = LONG_RUN_MINUTES[weekIndex] ?? 80;
+  const week = RUNNER_WEEKS[weekIndex];
+  if (!week)
+    throw new Error(`weekIndex must be below ${RUNNER_WEEKS.length}, received ${weekIndex}`);
+  const { volume, longRunMinutes, fitness, hasHiit } = week;
 
   function buildRecordedWorkout(
     type: ActivityType,
@@ -55,7 +76,7 @@ export function buildRunnerWeek(weekIndex: number, profile: WorkoutProfile): Sch
     segments: EffortSegment[],
   ): ScheduledWorkout {
     const seed = weekIndex * 7 + weekdayIndex;
-    const speedFactor = 0.84 + weekIndex * 0.018 + 0.02 * getNoise(seed, 1);
+    const speedFactor = fitness + DAILY_SPEED_VARIATION * getNoise(seed ** 2, 1);
     const content = buildRecordedContent({ type, segments, seed, speedFactor }, profile);
     return { weekdayIndex, localTime, content: { ...content, title } };
   }
@@ -81,7 +102,7 @@ export function buildRunnerWeek(weekIndex: number, profile: WorkoutProfile): Sch
   return [
     buildRecordedWorkout('run', 0, '07:05', 'Easy start', [buildSegment(38 * volume, 56)]),
     intervals,
-    weekIndex === HIIT_WEEK_INDEX
+    hasHiit
       ? buildRecordedWorkout('hiit', 2, '07:30', 'Circuit class', circuits)
       : buildRecordedWorkout('strength', 2, '07:30', 'Legs and core', liftingSets),
     buildRecordedWorkout('run', 3, '06:50', 'Canal loop', [

@@ -8,13 +8,13 @@ function scrollToCenter(locator) {
 
 test('Challenges', async ({ app, captureScreen }) => {
   await app.openAs(TEST_LOGINS.runner);
-  await scrollToCenter(app.getByRole('button', /^Hard hour/));
+  await scrollToCenter(app.getByRole('button', /^Steady 150/));
   await captureScreen('home-challenges');
 
   await app.pressButton('Challenges: See all');
   await captureScreen('challenges');
 
-  await scrollToCenter(app.getByRole('button', 'Join Steady 150'));
+  await scrollToCenter(app.getByRole('button', 'Join Hard hour'));
   await captureScreen('challenges-available');
 
   await app.chooseOption('Completed');
@@ -26,7 +26,7 @@ test('Challenges', async ({ app, captureScreen }) => {
 
 test('Challenge', async ({ app, captureScreen }) => {
   await app.openAs(TEST_LOGINS.runner);
-  await app.pressButton(/^Hard hour/);
+  await app.pressButton(/^Steady 150/);
   await captureScreen('challenge');
 
   await scrollToCenter(app.getByRole('button', 'Leave challenge'));

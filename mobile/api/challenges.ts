@@ -37,8 +37,9 @@ export async function fetchParticipants(
     .data;
 }
 
-export async function createChallenge(api: ApiClient, fields: ChallengeCreate): Promise<void> {
-  await api.post('/challenges', fields);
+/** Returns the stored challenge, unchanged, when `fields.id` exists. */
+export async function createChallenge(api: ApiClient, fields: ChallengeCreate): Promise<Challenge> {
+  return (await api.post<Challenge>('/challenges', fields)).data;
 }
 
 export async function deleteChallenge(api: ApiClient, challengeId: string): Promise<void> {

@@ -34,6 +34,8 @@ import { useAccount } from './useAccount';
 /** The app sorts the current challenges itself, so it requests the largest page. */
 const CURRENT_PAGE_SIZE = 100;
 
+const FORM_FIELD_NAMES = ['title', 'minEffort', 'targetMinutes', 'startsAt', 'endsAt'] as const;
+
 export function useChallengeList(status: ChallengeStatus): ListState<Challenge> {
   const { api } = useAccount();
   const limit = status === 'current' ? CURRENT_PAGE_SIZE : undefined;
@@ -74,10 +76,15 @@ export function useParticipants(challengeId: string): ListState<Participant> {
   );
 }
 
-/** Creates a challenge and joins it. Both requests are safe to repeat. */
+/** Creates a challenge and joins it. It is safe to repeat with the same `id`. */
 export function useCreateChallenge(): UseMutationResult<void, Error, ChallengeCreate> {
   return useChallengeMutation(async (api, fields: ChallengeCreate) => {
-    await createChallenge(api, fields);
+    const challenge = await createChallenge(api, fields);
+    // A failed attempt can have stored the challenge before the user edited the form again.
+    if (FORM_FIELD_NAMES.some((name) => challenge[name] !== fields[name])) {
+      await deleteChallenge(api, fields.id);
+      await createChallenge(api, fields);
+    }
     await joinChallenge(api, fields.id);
   });
 }

@@ -16,7 +16,7 @@ export function LeaveButton({ challengeId }: { challengeId: string }): ReactNode
     const isConfirmed = await requestConfirmation({
       icon: 'exit-outline',
       title: 'Leave this challenge?',
-      message: 'Your progress in it is removed. Your workouts and badges stay.',
+      message: 'Your workouts and badges stay. If you rejoin, your minutes count again.',
       confirmLabel: 'Leave',
       isDestructive: true,
     });

@@ -66,3 +66,21 @@ it('sends the same challenge again when a failed create is retried', async () =>
   const [firstBody, secondBody] = fakeApi.history.post.map(({ data }) => JSON.parse(data));
   expect(secondBody).toMatchObject({ id: firstBody.id, title: 'Lunch club' });
 });
+
+it('keeps an edit that follows a create whose join failed', async () => {
+  let storedChallenge;
+  fakeApi.onPost('/challenges').reply(({ data }) => [200, (storedChallenge ??= JSON.parse(data))]);
+  fakeApi.onPost(/entries$/).networkError();
+  fakeApi.onDelete().reply(() => {
+    storedChallenge = undefined;
+    return [204];
+  });
+  await renderScreen('NewChallenge');
+  await userEvent.paste(screen.getByLabelText('Title'), 'Lunch club');
+  await pressButton('Create and join');
+
+  await userEvent.paste(screen.getByLabelText('Title'), 'Dawn club');
+  await pressButton('Create and join');
+
+  expect(storedChallenge.title).toBe('Dawn club');
+});

@@ -5,7 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const { name, slug, scheme, version, orientation, userInterfaceStyle, extra } = appConfig;
 
-const config: ExpoConfig = {
+const config: ExpoConfig & { hostUri: string } = {
   name,
   slug,
   scheme,
@@ -13,6 +13,8 @@ const config: ExpoConfig = {
   orientation,
   userInterfaceStyle,
   extra,
+  // The app derives the API's address from this. For a phone, Expo replaces it with the LAN address.
+  hostUri: 'localhost',
   platforms: ['ios', 'android', 'web'],
 };
 

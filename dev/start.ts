@@ -32,21 +32,19 @@ async function main(): Promise<void> {
   });
   await seedDatabase(server.context, Intl.DateTimeFormat().resolvedOptions().timeZone);
   await server.app.listen({ host: '0.0.0.0', port: API_PORT });
-  const apiUrl = server.context.config.PUBLIC_URL;
   printTestLogins();
-  console.log(`API               ${apiUrl}`);
+  console.log(`API               ${server.context.config.PUBLIC_URL}`);
 
   // A development build starts its own bundler, and two bundlers would share NativeWind's cache.
   if (options['api-only']) return;
-  await runExpo(lanAddress, apiUrl);
+  await runExpo(lanAddress);
   await server.close();
 }
 
-async function runExpo(lanAddress: string, apiUrl: string): Promise<void> {
+async function runExpo(lanAddress: string): Promise<void> {
   console.log(`Browser preview   http://localhost:${EXPO_PORT}`);
   console.log(`Phone (Expo Go)   exp://${lanAddress}:${EXPO_PORT}\n`);
   const expo = spawnExpo(['start', '--go', '--port', String(EXPO_PORT)], {
-    API_BASE_URL: apiUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
   });
   process.once('SIGINT', () => expo.kill());

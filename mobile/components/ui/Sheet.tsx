@@ -61,6 +61,9 @@ function OpenSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      // Leaves a horizontal drag to a slider in the sheet.
+      activeOffsetY={[-10, 10]}
+      failOffsetX={[-10, 10]}
       topInset={insets.top}
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}

@@ -88,8 +88,3 @@ export function useFinishWorkout(): UseMutationResult<Workout, Error, number | n
     onSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   });
 }
-
-export function useDiscardRecording(): () => Promise<void> {
-  const recorder = useRecorder();
-  return () => recorder.discardWorkout();
-}

@@ -5,7 +5,7 @@ import { createTextSchema, idSchema, instantSchema } from './common';
 import { effortSchema, MAX_WORKOUT_SEC } from './timeline';
 
 /** A step with `durationSec` ends by itself; any other ends when the user says so. */
-export const planStepSchema = z.object({
+const planStepSchema = z.object({
   id: idSchema,
   name: z.string(),
   durationSec: z.int().nullable(),

@@ -1,6 +1,9 @@
 import { expect, it } from 'vitest';
 
-import { listScheduledChallenges } from './schedule';
+import { canJoin, canLeave, listScheduledChallenges } from './schedule';
+import { buildChallenge, buildEntry } from '../../test/challengeBuilders';
+
+const END_TIME = Date.parse(buildChallenge().endsAt);
 
 it.each([
   ['hard_hour', '2027-01-03', '2026-12-28', '2027-01-04'],
@@ -10,4 +13,20 @@ it.each([
   const challenge = listScheduledChallenges(date).find((candidate) => candidate.code === code);
 
   expect(challenge).toMatchObject({ startDate, endDate });
+});
+
+it.each([
+  ['is offered until the end', null, END_TIME - 1, true],
+  ['is not offered from the end on', null, END_TIME, false],
+  ['is not offered to a participant', buildEntry(0), END_TIME - 1, false],
+])('Join %s', (_, entry, now, isOffered) => {
+  expect(canJoin(buildChallenge({ entry }), now)).toBe(isOffered);
+});
+
+it.each([
+  ['is offered until the end', buildEntry(0), END_TIME - 1, true],
+  ['is not offered from the end on', buildEntry(0), END_TIME, false],
+  ['is not offered once completed', buildEntry(1200, '2027-01-06T08:20:00Z'), END_TIME - 1, false],
+])('Leave %s', (_, entry, now, isOffered) => {
+  expect(canLeave(buildChallenge({ entry }), now)).toBe(isOffered);
 });

@@ -50,6 +50,16 @@ describe('guideline', () => {
     expect(guideline).toEqual({ kind: 'youthActiveMinutes', value: 30, goal: 420 });
   });
 
+  it('has the adult goal at age 18', () => {
+    const { guideline } = buildLastInsight([[{ profile: { ...TEST_PROFILE, age: 18 } }]]);
+
+    expect(guideline.goal).toBe(150);
+  });
+
+  it('counts active minutes when exactly half of the time is strength', () => {
+    expect(buildLastInsight([[{ type: 'strength' }, {}]]).guideline.kind).toBe('activeMinutes');
+  });
+
   it('counts strength days when over half of the time is strength', () => {
     const { guideline } = buildLastInsight([[{ type: 'strength' }, { type: 'strength' }, {}]]);
 

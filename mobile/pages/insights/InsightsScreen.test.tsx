@@ -3,6 +3,7 @@ import { buildInsights } from '@exerta/domain/test/insightBuilders';
 import { screen } from '@testing-library/react-native';
 
 import { fakeApi, stubRecentWorkouts } from '@/test/fakeApi';
+import { createFakeServices } from '@/test/fakeServices';
 import { pressButton, pressControl } from '@/test/interactions';
 import { advanceTimers, renderApp, renderScreen, restartApp } from '@/test/renderApp';
 import { stubInsights } from '@/test/stubInsights';
@@ -12,14 +13,17 @@ function stubLastWeek() {
   return stubInsights(buildInsights([[{ minutes: 100 }]]));
 }
 
-function renderInsightsTab(user = {}) {
-  return renderScreen('Tabs', { screen: 'Insights' }, { user });
+function renderInsightsTab(options = {}) {
+  return renderScreen('Tabs', { screen: 'Insights' }, options);
 }
 
-it('announces the first report for the Monday after sign-up', async () => {
+it('announces the first report a week after a sign-up early on Monday', async () => {
   stubInsights([]);
+  const createdAt = '2027-01-04T03:00:00-05:00';
+  const services = createFakeServices();
+  services.clock.setTime(createdAt);
 
-  await renderInsightsTab({ createdAt: '2027-01-04T03:00:00-05:00' });
+  await renderInsightsTab({ user: { createdAt }, services });
 
   expect(screen.getByText(/^Monday 11 January at 0?6:00/)).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
 
 /** More points are not always better, so the tag has no color of approval. */
 export function PointsChangeTag({
@@ -15,19 +16,22 @@ export function PointsChangeTag({
   isOnHero?: boolean;
 }): ReactNode {
   const deltaPct = calculateDisplayedDeltaPct(insight);
-  const color = isOnHero ? 'white' : 'muted';
   if (deltaPct === null) return null;
-  if (deltaPct === 0)
-    return <Tag color={color} label={isOnHero ? 'Same as prior week' : 'Level'} />;
-
-  const percent = `${formatNumber(Math.abs(deltaPct))}%`;
+  const icon = deltaPct > 0 ? 'arrow-up' : 'arrow-down';
+  const content =
+    deltaPct === 0
+      ? { label: 'Level' }
+      : ({ icon, label: `${formatNumber(Math.abs(deltaPct))}%` } as const);
   return (
-    <View accessible role="img" aria-label={describePointsChange(insight)}>
-      <Tag
-        color={color}
-        icon={deltaPct > 0 ? 'arrow-up' : 'arrow-down'}
-        label={isOnHero ? `${percent} on prior week` : percent}
-      />
+    <View accessible role="img" aria-label={describePointsChange(insight)} className="gap-0.5">
+      <View className="self-end">
+        <Tag color={isOnHero ? 'white' : 'muted'} {...content} />
+      </View>
+      {isOnHero && (
+        <Text variant="caption" weight="medium" color="white">
+          on the week before
+        </Text>
+      )}
     </View>
   );
 }
@@ -35,6 +39,7 @@ export function PointsChangeTag({
 /** Returns the change as screen readers announce it. */
 export function describePointsChange(insight: Insight): string | undefined {
   const deltaPct = calculateDisplayedDeltaPct(insight);
-  if (!deltaPct) return undefined;
+  if (deltaPct === null) return undefined;
+  if (deltaPct === 0) return 'Level on the week before';
   return `${deltaPct > 0 ? 'Up' : 'Down'} ${Math.abs(deltaPct)}% on the week before`;
 }

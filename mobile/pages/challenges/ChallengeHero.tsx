@@ -27,7 +27,7 @@ export function ChallengeHero({ challenge }: { challenge: Challenge }): ReactNod
   return (
     <HeroCard>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text role="heading" variant="section" color="white" className="shrink">
+        <Text role="heading" variant="section" color="white" className="max-w-full">
           {challenge.title}
         </Text>
         <Tag label={formatTimeLeft(challenge, now)} color="white" />

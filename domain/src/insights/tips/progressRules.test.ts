@@ -23,8 +23,8 @@ describe('pace_improved', () => {
   const FAST_WEEK = buildRunWeek(330);
 
   it.each([
-    ['metric', 'At effort 60 you now run 5:30 /km, 30 s faster than the month before'],
-    ['imperial', 'At effort 60 you now run 8:51 /mi, 48 s faster than the month before'],
+    ['metric', 'You now run 5:30 /km at effort 60, 30 s faster than the month before'],
+    ['imperial', 'You now run 8:51 /mi at effort 60, 48 s faster than the month before'],
   ])('names the %s pace and its change', (units, expectedText) => {
     const weeks = [...SLOW_WEEKS, ...repeatWeek(3, FAST_WEEK)];
 

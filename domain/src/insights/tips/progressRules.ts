@@ -35,7 +35,7 @@ export const PROGRESS_RULES = [
     },
     renderTip: ({ effort, paceSecPerKm, priorPaceSecPerKm }, _, units) => ({
       title: 'Faster at the same effort',
-      text: `At effort ${effort} you now run ${joinQuantity(formatReportPace(paceSecPerKm, units))}, ${describePaceChange(paceSecPerKm, priorPaceSecPerKm, units)}. Your routine is working, so keep it.`,
+      text: `You now run ${joinQuantity(formatReportPace(paceSecPerKm, units))} at effort ${effort}, ${describePaceChange(paceSecPerKm, priorPaceSecPerKm, units)}. Your routine is working, so keep it.`,
     }),
   }),
 

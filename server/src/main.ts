@@ -43,6 +43,9 @@ async function main(): Promise<void> {
   // `close` waits for every connection, also one that turns idle after its response.
   app.server.keepAliveTimeout = 1;
   await Promise.all([app.close(), worker.stop()]);
+  // The worker does not await the query that records a job's result, and `end` drops queries that
+  // still wait for a connection. The pool serves them in order, so this one comes after them.
+  await context.db.$client.query('select 1');
   await context.db.$client.end();
 }
 

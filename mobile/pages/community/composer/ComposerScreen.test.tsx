@@ -1,9 +1,10 @@
-import { buildWorkout } from '@exerta/domain/test/builders';
+import { buildManualUpload } from '@exerta/domain/test/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/stack';
 import { buildPost, OWN_AUTHOR } from '@/test/buildPost';
-import { fakeApi, stubRecentWorkouts } from '@/test/fakeApi';
+import { fakeApi } from '@/test/fakeApi';
+import { stubWorkoutApi } from '@/test/fakeWorkoutApi';
 import { stubFeed } from '@/test/feed';
 import { fillField, pressButton } from '@/test/interactions';
 import { advanceTimers, renderScreen, restartApp } from '@/test/renderApp';
@@ -60,8 +61,8 @@ it('adds a shared image to a full draft only after a photo is removed', async ()
 });
 
 it('keeps the draft’s workout when another one is shared', async () => {
-  const [first, second] = ['Canal loop', 'Long run'].map((title) => buildWorkout({ title }));
-  stubRecentWorkouts([first, second]);
+  const [first, second] = ['Canal loop', 'Long run'].map((title) => buildManualUpload({ title }));
+  stubWorkoutApi([first, second]);
   await renderScreen('Composer', { workoutId: first.id });
 
   await openComposer({ workoutId: second.id });

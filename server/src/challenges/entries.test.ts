@@ -123,6 +123,14 @@ describe('with an entry', () => {
     expect((await getEntry(user, challengeUrl)).completedAt).toBe('2027-01-06T08:30:00.000Z');
   });
 
+  it('dates the completion by the later workout when the earlier one is saved last', async () => {
+    await saveWorkout(user, { durationSec: 600 });
+
+    await saveWorkout(user, { durationSec: 600, startedAt: '2027-01-04T08:00:00Z' });
+
+    expect((await getEntry(user, challengeUrl)).completedAt).toBe('2027-01-06T08:10:00.000Z');
+  });
+
   it('ignores the workouts of other users', async () => {
     await saveWorkout(await server.createTestUser());
 

@@ -31,11 +31,14 @@ export async function updateChallengesForWorkout(
   for (const { challengeId, goal, progress } of overlappingEntries) {
     const qualifyingSec = countQualifyingSeconds(goal, workout, timeline);
     if (qualifyingSec === 0) continue;
-    // After a delete, another workout may be the one that reaches the target.
-    const newProgress =
-      kind === 'saved'
-        ? addWorkoutProgress(progress, goal, workout, qualifyingSec)
-        : await calculateProgress(transaction, workout.userId, goal);
+    const addedProgress = addWorkoutProgress(progress, goal, workout, qualifyingSec);
+    // Workouts arrive in any order, so only a recalculation finds the one that reaches the target.
+    const canChangeCompletion =
+      kind !== 'saved' ||
+      (addedProgress.completedAt !== null && workout.endedAt <= addedProgress.completedAt);
+    const newProgress = canChangeCompletion
+      ? await calculateProgress(transaction, workout.userId, goal)
+      : addedProgress;
     await transaction
       .update(challengeEntries)
       .set(newProgress)

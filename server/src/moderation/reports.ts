@@ -29,12 +29,12 @@ export function createReport(
   now: number,
 ): Promise<void> {
   return db.transaction(async (transaction) => {
-    await lockVisiblePost(transaction, reporterId, report.postId);
+    const post = await lockVisiblePost(transaction, reporterId, report.postId);
     if (report.commentId !== null) {
       const [comment] = await transaction
         .select({ id: comments.id })
         .from(comments)
-        .where(and(eq(comments.id, report.commentId), isVisibleComment(reporterId, report.postId)))
+        .where(and(eq(comments.id, report.commentId), isVisibleComment(reporterId, post)))
         .for('key share');
       if (!comment) throw createNotFoundError('comment');
     }

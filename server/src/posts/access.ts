@@ -1,3 +1,4 @@
+import type { Post } from '@exerta/domain/schemas/post';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { posts } from './tables';
@@ -7,20 +8,25 @@ import { prepareQuery } from '../db/preparedQuery';
 import { createNotFoundError } from '../http/errors';
 import { canViewContent, VIEWER_ID } from '../visibility';
 
-const selectVisiblePostId = prepareQuery('select_visible_post_id', (db) =>
+type VisiblePost = Pick<Post, 'id' | 'userId'>;
+
+const visiblePostColumns = { id: posts.id, userId: posts.userId };
+
+const selectVisiblePost = prepareQuery('select_visible_post', (db) =>
   db
-    .select({ id: posts.id })
+    .select(visiblePostColumns)
     .from(posts)
     .where(isVisiblePost(VIEWER_ID, sql.placeholder('postId'))),
 );
 
-export async function assertPostVisible(
+export async function getVisiblePost(
   db: Database,
   viewerId: string,
   postId: string,
-): Promise<void> {
-  const [post] = await selectVisiblePostId(db, { viewerId, postId });
+): Promise<VisiblePost> {
+  const [post] = await selectVisiblePost(db, { viewerId, postId });
   if (!post) throw createNotFoundError('post');
+  return post;
 }
 
 /**
@@ -31,14 +37,15 @@ export async function lockVisiblePost(
   transaction: Database,
   viewerId: string,
   postId: string,
-): Promise<void> {
+): Promise<VisiblePost> {
   await lockUser(transaction, viewerId);
   const [post] = await transaction
-    .select({ id: posts.id })
+    .select(visiblePostColumns)
     .from(posts)
     .where(isVisiblePost(viewerId, postId))
     .for('no key update');
   if (!post) throw createNotFoundError('post');
+  return post;
 }
 
 function isVisiblePost(

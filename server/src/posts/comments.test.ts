@@ -90,3 +90,21 @@ describe('when one commenter has blocked another', () => {
     expect([await getCommentCount(blocker), await getCommentCount(owner)]).toEqual([1, 2]);
   });
 });
+
+describe('when a commenter has blocked the post’s author', () => {
+  let reader;
+  beforeEach(async () => {
+    reader = await server.createTestUser();
+    await insertFollow(server, reader, owner);
+    await createComment(follower, post, 'An insult');
+    await follower.post('/blocks', { blockedId: owner.id });
+  });
+
+  it('hides the comment from every reader', async () => {
+    expect(await listTexts(reader)).toEqual([]);
+  });
+
+  it('stops counting the comment for every reader', async () => {
+    expect(await getCommentCount(reader)).toBe(0);
+  });
+});

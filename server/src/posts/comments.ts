@@ -3,7 +3,7 @@ import type { Comment, NewComment } from '@exerta/domain/schemas/comment';
 import type { Page, PageQuery } from '@exerta/domain/schemas/common';
 import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { assertPostVisible, lockVisiblePost } from './access';
+import { getVisiblePost, lockVisiblePost } from './access';
 import { comments } from './tables';
 import { publicUserColumns, users } from '../account/tables';
 import type { Database } from '../db/connection';
@@ -28,7 +28,10 @@ const selectComment = prepareComments('select_comment', eq(comments.id, sql.plac
 const selectComments = prepareComments(
   'select_comments',
   and(
-    isVisibleComment(VIEWER_ID, sql.placeholder('postId')),
+    isVisibleComment(VIEWER_ID, {
+      id: sql.placeholder('postId'),
+      userId: sql.placeholder('postAuthorId'),
+    }),
     sql`(${comments.createdAt}, ${comments.id}) > ${CURSOR_KEY}`,
   ),
 );
@@ -40,10 +43,11 @@ export async function listComments(
   postId: string,
   query: PageQuery,
 ): Promise<Page<Comment>> {
-  await assertPostVisible(db, viewerId, postId);
+  const post = await getVisiblePost(db, viewerId, postId);
   const rows = await selectComments(db, {
     viewerId,
     postId,
+    postAuthorId: post.userId,
     ...getPageValues(query, OLDEST_FIRST),
   });
   return buildPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
@@ -80,10 +84,17 @@ export async function deleteComment(
   if (rowCount === 0) throw createNotFoundError('comment');
 }
 
-/** Matches the comments that the viewer sees under a visible post. */
+/**
+ * Matches the comments that the viewer sees under a visible post. A comment that a block hides from
+ * the post's author is hidden from everyone, because the author could not report it.
+ */
 export function isVisibleComment(
   viewerId: string | SQLWrapper,
-  postId: string | SQLWrapper,
+  post: Record<'id' | 'userId', string | SQLWrapper>,
 ): SQL | undefined {
-  return and(eq(comments.postId, postId), canViewPerson(viewerId, comments.userId));
+  return and(
+    eq(comments.postId, post.id),
+    canViewPerson(viewerId, comments.userId),
+    canViewPerson(post.userId, comments.userId),
+  );
 }

@@ -32,7 +32,7 @@ function preparePosts(name: string, postIds: SQL): PreparedQuery<PostViewRow> {
         author: publicUserColumns,
         workout: sharedWorkoutColumns,
         isLiked: sql<boolean>`${likes.userId} is not null`,
-        commentCount: db.$count(comments, isVisibleComment(VIEWER_ID, posts.id)),
+        commentCount: db.$count(comments, isVisibleComment(VIEWER_ID, posts)),
       })
       .from(posts)
       .innerJoin(users, eq(users.id, posts.userId))

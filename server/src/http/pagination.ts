@@ -1,5 +1,6 @@
 import { idSchema, instantSchema, type Page, type PageQuery } from '@exerta/domain/schemas/common';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
 import { createValidationError } from './errors';
@@ -38,6 +39,18 @@ export function getPageValues(
 /** Matches the rows after the cursor in a list with a descending order. */
 export function isBelowCursor(sortValue: SQLWrapper, id: SQLWrapper): SQL {
   return sql`(${sortValue}, ${id}) < ${CURSOR_KEY}`;
+}
+
+/** Limits `query` to one page of the rows that match `condition`, by descending `sortValue` and `id`. */
+export function limitToDescendingPage<Query extends PgSelect>(
+  query: Query,
+  condition: SQL | undefined,
+  [sortValue, id]: [SQLWrapper, SQLWrapper],
+): Query {
+  return query
+    .where(and(condition, isBelowCursor(sortValue, id)))
+    .orderBy(desc(sortValue), desc(id))
+    .limit(ROW_LIMIT);
 }
 
 /** Builds a page from `rows`, which the query limits to `limit` + 1 to detect a next page. */

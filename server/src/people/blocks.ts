@@ -1,7 +1,7 @@
 import { formatInstant } from '@exerta/domain/clock';
 import type { Page, PageQuery } from '@exerta/domain/schemas/common';
 import type { PublicUser } from '@exerta/domain/schemas/publicUser';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { unfollowPerson } from './follows';
 import { lockUserPair } from './queries';
@@ -10,23 +10,19 @@ import { publicUserColumns, users } from '../account/tables';
 import type { Database } from '../db/connection';
 import { prepareQuery } from '../db/preparedQuery';
 import { createNotFoundError, createValidationError } from '../http/errors';
-import {
-  buildPage,
-  getPageValues,
-  isBelowCursor,
-  NEWEST_FIRST,
-  ROW_LIMIT,
-} from '../http/pagination';
+import { buildPage, getPageValues, limitToDescendingPage, NEWEST_FIRST } from '../http/pagination';
 import { VIEWER_ID } from '../visibility';
 
 const selectBlockedPeople = prepareQuery('select_blocked_people', (db) =>
-  db
-    .select({ ...publicUserColumns, blockedAt: blocks.createdAt })
-    .from(blocks)
-    .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(and(eq(blocks.blockerId, VIEWER_ID), isBelowCursor(blocks.createdAt, blocks.blockedId)))
-    .orderBy(desc(blocks.createdAt), desc(blocks.blockedId))
-    .limit(ROW_LIMIT),
+  limitToDescendingPage(
+    db
+      .select({ ...publicUserColumns, blockedAt: blocks.createdAt })
+      .from(blocks)
+      .innerJoin(users, eq(users.id, blocks.blockedId))
+      .$dynamic(),
+    eq(blocks.blockerId, VIEWER_ID),
+    [blocks.createdAt, blocks.blockedId],
+  ),
 );
 
 export async function listBlockedPeople(

@@ -1,7 +1,7 @@
 import { formatInstant } from '@exerta/domain/clock';
 import type { Page, PageQuery } from '@exerta/domain/schemas/common';
 import type { FollowDirection, Person } from '@exerta/domain/schemas/people';
-import { and, desc, eq, type Column } from 'drizzle-orm';
+import { and, eq, type Column } from 'drizzle-orm';
 
 import { isFollow, lockUserPair, personColumns } from './queries';
 import { follows } from './tables';
@@ -9,13 +9,7 @@ import { users } from '../account/tables';
 import type { Database } from '../db/connection';
 import { prepareQuery, type PreparedQuery } from '../db/preparedQuery';
 import { createNotFoundError, createValidationError } from '../http/errors';
-import {
-  buildPage,
-  getPageValues,
-  isBelowCursor,
-  NEWEST_FIRST,
-  ROW_LIMIT,
-} from '../http/pagination';
+import { buildPage, getPageValues, limitToDescendingPage, NEWEST_FIRST } from '../http/pagination';
 import { canViewPerson, VIEWER_ID } from '../visibility';
 
 function prepareFollowPage(
@@ -24,13 +18,15 @@ function prepareFollowPage(
   personColumn: Column,
 ): PreparedQuery<Person & { followedAt: string }> {
   return prepareQuery(name, (db) =>
-    db
-      .select({ ...personColumns, followedAt: follows.createdAt })
-      .from(follows)
-      .innerJoin(users, eq(users.id, personColumn))
-      .where(and(eq(viewerColumn, VIEWER_ID), isBelowCursor(follows.createdAt, personColumn)))
-      .orderBy(desc(follows.createdAt), desc(personColumn))
-      .limit(ROW_LIMIT),
+    limitToDescendingPage(
+      db
+        .select({ ...personColumns, followedAt: follows.createdAt })
+        .from(follows)
+        .innerJoin(users, eq(users.id, personColumn))
+        .$dynamic(),
+      eq(viewerColumn, VIEWER_ID),
+      [follows.createdAt, personColumn],
+    ),
   );
 }
 

@@ -9,13 +9,7 @@ import { workouts, type WorkoutRow } from './tables';
 import type { Database } from '../db/connection';
 import { prepareQuery, type PreparedQuery } from '../db/preparedQuery';
 import { createNotFoundError } from '../http/errors';
-import {
-  buildPage,
-  getPageValues,
-  isBelowCursor,
-  NEWEST_FIRST,
-  ROW_LIMIT,
-} from '../http/pagination';
+import { buildPage, getPageValues, limitToDescendingPage, NEWEST_FIRST } from '../http/pagination';
 
 const belongsToUser = eq(workouts.userId, sql.placeholder('userId'));
 
@@ -51,12 +45,10 @@ export async function getOwnWorkout(
 
 function prepareWorkoutPage(name: string, filter?: SQL): PreparedQuery<WorkoutRow> {
   return prepareQuery(name, (db) =>
-    db
-      .select()
-      .from(workouts)
-      .where(and(belongsToUser, filter, isBelowCursor(workouts.startedAt, workouts.id)))
-      .orderBy(desc(workouts.startedAt), desc(workouts.id))
-      .limit(ROW_LIMIT),
+    limitToDescendingPage(db.select().from(workouts).$dynamic(), and(belongsToUser, filter), [
+      workouts.startedAt,
+      workouts.id,
+    ]),
   );
 }
 

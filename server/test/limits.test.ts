@@ -55,6 +55,14 @@ it('refuses a million numbers without parsing them', async () => {
   expectRefusal(response, 413, 'This is too large to send. The limit is 900,000 values.');
 });
 
+it('refuses 899,000 distinct field names without parsing them', async () => {
+  const fields = Array.from({ length: 899_000 }, (_, index) => `"field${index}":0`);
+
+  const response = await uploadGzip(gzipSync(`{${fields.join(',')}}`));
+
+  expectRefusal(response, 413, 'This is too large to send. The limit is 100,000 extra fields.');
+});
+
 it('stops validating samples at the first invalid one', async () => {
   const samples = [{ t: 0, effort: 50 }, { t: 1 }, { t: 2 }];
 

@@ -15,14 +15,40 @@ export function buildRecentUpload(overrides = {}) {
   return buildManualUpload({ startedAt: formatInstant(Date.now() - HOUR_MS), ...overrides });
 }
 
-/** Blocks uploads inside their transaction, between the workout's row and its samples. */
-export async function blockUploads({ context }) {
+/** Blocks writes to `tableName` until the returned connection ends. */
+async function lockTable({ context }, tableName) {
   const client = new Client(context.config.DATABASE_URL);
   // Some tests cut this connection.
   client.on('error', () => {});
   await client.connect();
   onTestFinished(() => client.end());
-  await client.query('begin; lock table workout_timelines in share mode');
+  await client.query(`begin; lock table ${tableName} in share mode`);
+  return client;
+}
+
+/**
+ * Starts the requests in order, each once the previous one waits to write `tableName` or for another
+ * request's lock. Then lets them all continue, and returns their status codes.
+ */
+export async function overlapRequests(server, tableName, requestSenders) {
+  const client = await lockTable(server, tableName);
+  const statement =
+    "select from pg_stat_activity where datname = current_database() and backend_type = 'client backend' and wait_event_type = 'Lock'";
+  const statusCodes = [];
+  for (const sendRequest of requestSenders) {
+    statusCodes.push(sendRequest().then((response) => response.statusCode));
+    await waitUntil(
+      async () =>
+        (await server.context.db.$client.query(statement)).rowCount === statusCodes.length,
+    );
+  }
+  await client.end();
+  return Promise.all(statusCodes);
+}
+
+/** Blocks uploads inside their transaction, between the workout's row and its samples. */
+export async function blockUploads(server) {
+  const client = await lockTable(server, 'workout_timelines');
   const statement =
     "select from pg_locks where relation = 'workout_timelines'::regclass and pg_backend_pid() = any(pg_blocking_pids(pid))";
   return {

@@ -8,6 +8,7 @@ import {
 } from '@exerta/domain/schemas/profile';
 import { eq, sql } from 'drizzle-orm';
 
+import { acquireAdvisoryLock } from '../db/advisoryLock';
 import type { Database } from '../db/connection';
 import { prepareQuery } from '../db/preparedQuery';
 import { createUnauthorizedError, createValidationError } from '../http/errors';
@@ -69,6 +70,7 @@ export async function updateUser(
 ): Promise<void> {
   if (Object.keys(update).length === 0) return;
   await db.transaction(async (transaction) => {
+    if (update.pushToken) await acquireAdvisoryLock(transaction, `push_token:${update.pushToken}`);
     assertValidUpdate(await lockUser(transaction, userId), update, now);
     if (update.pushToken) {
       // A token identifies a phone, which belongs to the account that registered it last.

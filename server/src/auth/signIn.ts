@@ -6,7 +6,7 @@ import { eq } from 'drizzle-orm';
 import { recordAttempt, revertAttempt, type AttemptLimit } from './attemptLimits';
 import { consumeSignInCode } from './signInCodes';
 import { issueToken, revokeAllTokens } from './tokens';
-import { getUser } from '../account/queries';
+import { getUser, lockUserIfExists } from '../account/queries';
 import { users } from '../account/tables';
 import type { Database } from '../db/connection';
 import { getOnlyRow } from '../db/rows';
@@ -48,11 +48,19 @@ export async function signInWithPassword(
   await recordAttempt(db, PASSWORD_LIMIT, email, now);
   const [user] = await db.select().from(users).where(eq(users.email, email));
   const isCorrect = await verifyPassword(user?.passwordHash ?? null, password);
-  if (!user || !isCorrect) {
-    throw new ApiError(401, 'wrong_credentials', 'The email address or password is not right.');
-  }
+  if (!user || !isCorrect) throw createWrongCredentialsError();
   await revertAttempt(db, PASSWORD_LIMIT, email);
-  return createSession(db, user.id, now);
+
+  return db.transaction(async (transaction) => {
+    // The password can be reset, or the account deleted, during the verification.
+    const lockedUser = await lockUserIfExists(transaction, user.id);
+    if (lockedUser?.passwordHash !== user.passwordHash) throw createWrongCredentialsError();
+    return createSession(transaction, user.id, now);
+  });
+}
+
+function createWrongCredentialsError(): ApiError {
+  return new ApiError(401, 'wrong_credentials', 'The email address or password is not right.');
 }
 
 async function verifyPassword(passwordHash: string | null, password: string): Promise<boolean> {

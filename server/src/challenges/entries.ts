@@ -29,12 +29,8 @@ export function joinChallenge(
 ): Promise<{ entry: ChallengeEntry; isNew: boolean }> {
   return db.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
-    // Keeps the creator from deleting the challenge before the entry is inserted.
-    await transaction
-      .select()
-      .from(challenges)
-      .where(eq(challenges.id, challengeId))
-      .for('key share');
+    // Keeps the creator from deleting the challenge or their account before the entry is inserted.
+    await transaction.select().from(challenges).where(eq(challenges.id, challengeId)).for('share');
     const challenge = await getChallenge(transaction, user, challengeId);
     if (challenge.entry) return { entry: challenge.entry, isNew: false };
     if (hasEnded(challenge, now)) {

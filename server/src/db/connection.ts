@@ -2,9 +2,10 @@ import { MINUTE_MS, SECOND_MS } from '@exerta/domain/clock';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import type { FastifyBaseLogger } from 'fastify';
-import { Pool } from 'pg';
+import { DatabaseError, Pool } from 'pg';
 
 const COLUMN_CASING = 'snake_case';
+const DEADLOCK_ERROR_CODE = '40P01';
 
 /** The connection pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -33,11 +34,24 @@ export function connectDatabase(databaseUrl: string, logger: FastifyBaseLogger):
   // drizzle never releases a connection on which `begin` fails, so outages would exhaust the pool.
   db.transaction = async (runStatements, config) => {
     const client = await pool.connect();
+    const connection = drizzle({ client, casing: COLUMN_CASING });
     try {
-      return await drizzle({ client, casing: COLUMN_CASING }).transaction(runStatements, config);
+      return await retryAfterDeadlock(() => connection.transaction(runStatements, config));
     } finally {
       client.release();
     }
   };
   return db;
+}
+
+/** PostgreSQL ends a deadlock by rolling back one of its transactions, which can then run again. */
+async function retryAfterDeadlock<Result>(runTransaction: () => Promise<Result>): Promise<Result> {
+  try {
+    return await runTransaction();
+  } catch (error) {
+    const cause = error instanceof Error ? error.cause : null;
+    if (cause instanceof DatabaseError && cause.code === DEADLOCK_ERROR_CODE)
+      return runTransaction();
+    throw error;
+  }
 }

@@ -44,7 +44,7 @@ export function sendNudge(
   now: number,
 ): Promise<{ nudge: Nudge; isNew: boolean }> {
   return db.transaction(async (transaction) => {
-    await lockUserPair(transaction, [sender.id, toId]);
+    await lockUserPair(transaction, sender.id, toId);
     const [storedNudge] = await transaction.select().from(nudges).where(eq(nudges.id, id));
     if (storedNudge) {
       if (storedNudge.fromId !== sender.id) throw createIdConflictError();

@@ -45,7 +45,7 @@ export async function blockPerson(
     throw createValidationError('blockedId', 'You can’t block yourself.');
   }
   await db.transaction(async (transaction) => {
-    await lockUserPair(transaction, [blockerId, blockedId]);
+    await lockUserPair(transaction, blockerId, blockedId);
     const userCount = await transaction.$count(users, eq(users.id, blockedId));
     if (userCount === 0) throw createNotFoundError('person');
     await transaction

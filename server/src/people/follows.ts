@@ -61,7 +61,7 @@ export async function followPerson(
     throw createValidationError('followeeId', 'You can’t follow yourself.');
   }
   await db.transaction(async (transaction) => {
-    await lockUserPair(transaction, [followerId, followeeId]);
+    await lockUserPair(transaction, followerId, followeeId);
     const visibleCount = await transaction.$count(
       users,
       and(eq(users.id, followeeId), canViewPerson(followerId, users.id)),

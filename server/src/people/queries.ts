@@ -5,7 +5,7 @@ import { follows } from './tables';
 import { publicUserColumns, users } from '../account/tables';
 import type { Database } from '../db/connection';
 import { prepareQuery } from '../db/preparedQuery';
-import { createNotFoundError } from '../http/errors';
+import { createNotFoundError, createUnauthorizedError } from '../http/errors';
 import { canViewPerson, VIEWER_ID } from '../visibility';
 
 /** The SQL form of `isOnboarded`. */
@@ -57,12 +57,14 @@ export async function getPersonProfile(
  */
 export async function lockUserPair(
   transaction: Database,
-  userIds: [string, string],
+  callerId: string,
+  personId: string,
 ): Promise<void> {
-  await transaction
+  const rows = await transaction
     .select({ id: users.id })
     .from(users)
-    .where(inArray(users.id, userIds))
+    .where(inArray(users.id, [callerId, personId]))
     .orderBy(users.id)
     .for('no key update');
+  if (!rows.some(({ id }) => id === callerId)) throw createUnauthorizedError();
 }

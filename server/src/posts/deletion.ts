@@ -1,8 +1,7 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import { addToLikeCount } from './likes';
 import { likes, posts } from './tables';
-import { lockUser } from '../account/queries';
 import type { Database } from '../db/connection';
 import { createNotFoundError } from '../http/errors';
 import { deleteUnattachedPhotos, enqueuePhotoFileDeletion } from '../media/jobs';
@@ -21,8 +20,6 @@ export async function deleteWorkoutPosts(transaction: Database, workoutId: strin
 
 /** Does what the cascade from the user's row cannot: corrects like counts and deletes files. */
 export async function deleteUserContent(transaction: Database, userId: string): Promise<void> {
-  await lockUser(transaction, userId);
-  await lockOwnAndLikedPosts(transaction, userId);
   const likedPostIds = transaction
     .select({ id: likes.postId })
     .from(likes)
@@ -30,17 +27,6 @@ export async function deleteUserContent(transaction: Database, userId: string): 
   await addToLikeCount(transaction, inArray(posts.id, likedPostIds), -1);
   await deletePosts(transaction, eq(posts.userId, userId));
   await deleteUnattachedPhotos(transaction, eq(unattachedPhotos.userId, userId));
-}
-
-/** Locks in ID order, or two users who like each other's posts could deadlock while leaving. */
-async function lockOwnAndLikedPosts(transaction: Database, userId: string): Promise<void> {
-  await transaction.execute(sql`
-    select from posts
-    where id in (
-      select id from posts where user_id = ${userId}
-      union all select post_id from likes where user_id = ${userId}
-    )
-    order by id for update`);
 }
 
 /** Returns the number of deleted posts. Their likes, comments and reports cascade. */

@@ -126,7 +126,7 @@ it('serves the review and the weekly report of any workout that it accepts', asy
       const response = await sendInput(
         { server, user },
         'POST /workouts',
-        replaceField(input, path, value),
+        replaceField(await buildExampleInput({}, 'POST /workouts'), path, value),
       );
       fc.pre(response.statusCode === 201);
       const workoutUrl = `/workouts/${response.json().id}`;

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { DAY_MS, MINUTE_MS } from '@exerta/domain/clock';
-import { expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { runScheduledJobs } from './challenges';
 import { buildExampleInput, createExampleData, sendInput } from './exampleRequests';
@@ -69,6 +69,39 @@ it.each(CREATE_ROUTES)(
     ]);
   },
 );
+
+describe.each([
+  ['POST /workouts', '/workouts'],
+  ['POST /posts', '/posts'],
+  ['POST /posts/{id}/comments', '/comments'],
+  ['POST /challenges', '/challenges'],
+])('%s after the DELETE of its ID', (route, collectionUrl) => {
+  let data, input, entityUrl;
+  beforeEach(async () => {
+    data = await createExampleData(server);
+    input = await buildExampleInput(data, route);
+    entityUrl = `${collectionUrl}/${input.body.id}`;
+  });
+
+  it('is refused as a delayed first attempt', async () => {
+    await data.user.delete(entityUrl);
+
+    expect((await sendInput(data, route, input)).statusCode).toBe(410);
+  });
+
+  it('is refused as a retry', async () => {
+    await sendInput(data, route, input);
+    await data.user.delete(entityUrl);
+
+    expect((await sendInput(data, route, input)).statusCode).toBe(410);
+  });
+
+  it('is accepted when another user sent the DELETE', async () => {
+    await data.friend.delete(entityUrl);
+
+    expect((await sendInput(data, route, input)).statusCode).toBe(201);
+  });
+});
 
 it('deletes the copy of a photo whose URL never reached the app', async () => {
   const user = await server.createTestUser();

@@ -53,6 +53,7 @@ async function createUserOfEveryFeature() {
   await addActivity(user, friend);
   await addActivity(friend, user);
   await grantPlan(user);
+  await user.delete(`/posts/${(await createPost(user)).id}`);
   await user.post('/blocks', { blockedId: (await server.createTestUser()).id });
   await (await server.createTestUser()).post('/blocks', { blockedId: user.id });
   await server.anonymous.post('/auth/code', { email: user.email });
@@ -113,7 +114,7 @@ it('leaves no failed job when a report was scheduled during the deletion', async
   await enqueueRegeneration(server.context.db, user.id);
   await server.runDueJobs();
 
-  await expect.poll(() => listTablesContaining(user.id), { timeout: 10_000 }).toEqual([]);
+  await expect.poll(() => listTablesContaining(user.id)).toEqual([]);
 });
 
 it('leaves only the photos of other people in the media directory', async () => {

@@ -32,6 +32,13 @@ it('answers a repeated create with the stored challenge', async () => {
   expect([response.statusCode, response.json().title]).toEqual([200, 'Hard twenty']);
 });
 
+it('answers a repeated create also after the challenge has ended', async () => {
+  await user.post('/challenges', FIELDS);
+  server.clock.setTime(FIELDS.endsAt);
+
+  expect((await user.post('/challenges', FIELDS)).statusCode).toBe(200);
+});
+
 it('refuses an ID that belongs to another user', async () => {
   const otherUser = await server.createTestUser();
   await otherUser.post('/challenges', FIELDS);

@@ -5,7 +5,7 @@ import { and, eq, isNull, ne, notExists, type SQL } from 'drizzle-orm';
 
 import { getChallenge } from './queries';
 import { challengeEntries, challenges } from './tables';
-import type { RequestUser } from '../auth/accessControl';
+import { lockUser } from '../account/queries';
 import type { Database } from '../db/connection';
 import {
   ApiError,
@@ -13,32 +13,45 @@ import {
   createNotFoundError,
   createValidationError,
 } from '../http/errors';
+import { assertNoTombstone } from '../tombstones/queries';
 
 /** Stores `fields` once. Repeating them returns the stored challenge with `isNew` false. */
-export async function createChallenge(
+export function createChallenge(
   db: Database,
-  creator: RequestUser,
+  creatorId: string,
   fields: ChallengeCreate,
   now: number,
 ): Promise<{ challenge: Challenge; isNew: boolean }> {
+  return db.transaction(async (transaction) => {
+    const creator = await lockUser(transaction, creatorId);
+    const storedCount = await transaction.$count(challenges, isOwnChallenge(creatorId, fields.id));
+    const isNew = storedCount === 0;
+    if (isNew) await insertChallenge(transaction, creatorId, fields, now);
+    return { challenge: await getChallenge(transaction, creator, fields.id), isNew };
+  });
+}
+
+async function insertChallenge(
+  transaction: Database,
+  creatorId: string,
+  fields: ChallengeCreate,
+  now: number,
+): Promise<void> {
+  await assertNoTombstone(transaction, creatorId, fields.id);
   if (hasEnded(fields, now)) {
     throw createValidationError('endsAt', 'A challenge must end in the future.');
   }
-  const { rowCount } = await db
+  const { rowCount } = await transaction
     .insert(challenges)
     .values({
       ...fields,
-      creatorId: creator.id,
+      creatorId,
       // ISO 8601 allows offsets from UTC that PostgreSQL rejects.
       startsAt: formatInstant(Date.parse(fields.startsAt)),
       endsAt: formatInstant(Date.parse(fields.endsAt)),
     })
     .onConflictDoNothing();
-  const isNew = rowCount === 1;
-  if (!isNew && (await db.$count(challenges, isOwnChallenge(creator.id, fields.id))) === 0) {
-    throw createIdConflictError();
-  }
-  return { challenge: await getChallenge(db, creator, fields.id), isNew };
+  if (rowCount === 0) throw createIdConflictError();
 }
 
 export async function deleteChallenge(

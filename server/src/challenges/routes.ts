@@ -13,6 +13,7 @@ import { createChallenge, deleteChallenge } from './mutations';
 import { listParticipants } from './participants';
 import { getChallenge, listChallenges } from './queries';
 import { NO_CONTENT_RESPONSE, type App } from '../http/routes';
+import { saveTombstone } from '../tombstones/queries';
 
 export function registerChallengeRoutes(app: App, { db, clock }: ServerContext): void {
   app.get(
@@ -35,7 +36,7 @@ export function registerChallengeRoutes(app: App, { db, clock }: ServerContext):
       },
     },
     async ({ user, body }, reply) => {
-      const { challenge, isNew } = await createChallenge(db, user, body, clock.now());
+      const { challenge, isNew } = await createChallenge(db, user.id, body, clock.now());
       return reply.status(isNew ? 201 : 200).send(challenge);
     },
   );
@@ -50,6 +51,7 @@ export function registerChallengeRoutes(app: App, { db, clock }: ServerContext):
     '/challenges/:id',
     { schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE } },
     async ({ user, params }, reply) => {
+      await saveTombstone(db, user.id, params.id);
       await deleteChallenge(db, user.id, params.id);
       return reply.status(204).send();
     },

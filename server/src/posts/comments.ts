@@ -10,6 +10,7 @@ import type { Database } from '../db/connection';
 import { prepareQuery, type PreparedQuery } from '../db/preparedQuery';
 import { createIdConflictError, createNotFoundError } from '../http/errors';
 import { buildPage, CURSOR_KEY, getPageValues, OLDEST_FIRST, ROW_LIMIT } from '../http/pagination';
+import { assertNoTombstone } from '../tombstones/queries';
 import { canViewPerson, VIEWER_ID } from '../visibility';
 
 function prepareComments(name: string, condition: SQL | undefined): PreparedQuery<Comment> {
@@ -62,6 +63,7 @@ export function createComment(
 ): Promise<{ comment: Comment; isNew: boolean }> {
   return db.transaction(async (transaction) => {
     await lockVisiblePost(transaction, userId, postId);
+    await assertNoTombstone(transaction, userId, id);
     const { rowCount } = await transaction
       .insert(comments)
       .values({ id, postId, userId, text, createdAt: formatInstant(now) })

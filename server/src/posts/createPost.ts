@@ -10,6 +10,7 @@ import type { Database } from '../db/connection';
 import { createIdConflictError } from '../http/errors';
 import { claimPhoto } from '../media/photos';
 import type { PhotoRow } from '../media/tables';
+import { assertNoTombstone } from '../tombstones/queries';
 import { getOwnWorkout } from '../workouts/queries';
 import { getTimeline } from '../workouts/timelines';
 
@@ -23,6 +24,7 @@ export function createPost(
   return db.transaction(async (transaction) => {
     // Serializes this with a repeat of the request and with the deletion of the workout.
     await lockUser(transaction, userId);
+    await assertNoTombstone(transaction, userId, post.id);
     const [storedPost] = await transaction
       .select({ userId: posts.userId })
       .from(posts)

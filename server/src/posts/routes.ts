@@ -9,6 +9,7 @@ import { setLike } from './likes';
 import { getPost, listPosts } from './postReader';
 import type { ServerContext } from '../context';
 import { NO_CONTENT_RESPONSE, type App } from '../http/routes';
+import { saveTombstone } from '../tombstones/queries';
 
 const NO_CONTENT_OPTIONS = { schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE } };
 
@@ -39,6 +40,7 @@ export function registerPostRoutes(app: App, context: ServerContext): void {
   );
 
   app.delete('/posts/:id', NO_CONTENT_OPTIONS, async ({ user, params }, reply) => {
+    await saveTombstone(db, user.id, params.id);
     await deletePost(db, params.id, user.id);
     return reply.status(204).send();
   });
@@ -86,6 +88,7 @@ function registerCommentRoutes(app: App, { db, clock }: ServerContext): void {
   );
 
   app.delete('/comments/:id', NO_CONTENT_OPTIONS, async ({ user, params }, reply) => {
+    await saveTombstone(db, user.id, params.id);
     await deleteComment(db, params.id, user.id);
     return reply.status(204).send();
   });

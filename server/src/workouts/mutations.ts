@@ -4,6 +4,11 @@ import { deriveWorkout } from '@exerta/domain/workout/deriveWorkout';
 import { endsInFuture, FUTURE_WORKOUT_MESSAGE } from '@exerta/domain/workout/timeline';
 import { and, eq, type SQL } from 'drizzle-orm';
 
+import { refreshDailyTotals } from './dailyTotals';
+import { convertWorkoutRow, findOwnWorkout, getOwnWorkout } from './queries';
+import { workouts, workoutTimelines } from './tables';
+import { compressTimeline, getTimeline } from './timelines';
+import type { WorkoutChange } from './workoutChange';
 import { lockUser } from '../account/queries';
 import { updateBadgesForWorkout } from '../badges/workoutChange';
 import { updateChallengesForWorkout } from '../challenges/workoutChange';
@@ -13,11 +18,7 @@ import { updateInsightsForWorkout } from '../insights/workoutChange';
 import { resolvePlanStepId } from '../plans/queries';
 import { deleteWorkoutPosts } from '../posts/deletion';
 import { assertTimeZone, getLocalDate, getLocalHour } from '../timeZone';
-import { refreshDailyTotals } from './dailyTotals';
-import { convertWorkoutRow, findOwnWorkout, getOwnWorkout } from './queries';
-import { workouts, workoutTimelines } from './tables';
-import { compressTimeline, getTimeline } from './timelines';
-import type { WorkoutChange } from './workoutChange';
+import { assertNoTombstone } from '../tombstones/queries';
 
 /** Stores `upload` once. Repeating it returns the stored workout with `isNew` false. */
 export async function saveWorkout(
@@ -38,6 +39,7 @@ export async function saveWorkout(
 
   return db.transaction(async (transaction) => {
     await lockUser(transaction, userId);
+    await assertNoTombstone(transaction, userId, workout.id);
     const planStepId = await resolvePlanStepId(transaction, userId, workout.planStepId);
     const [row] = await transaction
       .insert(workouts)

@@ -11,12 +11,13 @@ import {
 import { workoutUploadSchema } from '@exerta/domain/schemas/workoutUpload';
 
 import type { ServerContext } from '../context';
-import { NO_CONTENT_RESPONSE, type App } from '../http/routes';
-import { getSharedWorkout } from '../posts/sharedWorkouts';
-import { getLocalDate } from '../timeZone';
 import { deleteWorkout, saveWorkout, updateWorkout } from './mutations';
 import { findOwnWorkout, getOwnWorkout, getRecentActivity, listWorkouts } from './queries';
 import { getTimeline } from './timelines';
+import { NO_CONTENT_RESPONSE, type App } from '../http/routes';
+import { getSharedWorkout } from '../posts/sharedWorkouts';
+import { getLocalDate } from '../timeZone';
+import { saveTombstone } from '../tombstones/queries';
 
 export function registerWorkoutRoutes(app: App, { db, clock }: ServerContext): void {
   app.post(
@@ -85,6 +86,7 @@ export function registerWorkoutRoutes(app: App, { db, clock }: ServerContext): v
     '/workouts/:id',
     { schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE } },
     async ({ user, params }, reply) => {
+      await saveTombstone(db, user.id, params.id);
       await deleteWorkout(db, user.id, params.id, clock.now());
       return reply.status(204).send();
     },

@@ -91,7 +91,7 @@ it('gives a push token to the later of two accounts that register it', async () 
   expect((await friend.get('/me')).json().pushToken).toBe('ios:abc');
 });
 
-it('retries after the deadlock of two accounts that swap their push tokens', async () => {
+it('lets two accounts swap their push tokens', async () => {
   const firstUser = await server.createTestUser({ pushToken: 'ios:first' });
   const secondUser = await server.createTestUser({ pushToken: 'ios:second' });
 

@@ -6,7 +6,7 @@ import {
   hasValidHeartRateReserve,
   HEART_RATE_RESERVE_MESSAGE,
 } from '@exerta/domain/schemas/profile';
-import { eq, sql } from 'drizzle-orm';
+import { eq, or, sql } from 'drizzle-orm';
 
 import { acquireAdvisoryLock } from '../db/advisoryLock';
 import type { Database } from '../db/connection';
@@ -70,17 +70,28 @@ export async function updateUser(
 ): Promise<void> {
   if (Object.keys(update).length === 0) return;
   await db.transaction(async (transaction) => {
-    if (update.pushToken) await acquireAdvisoryLock(transaction, `push_token:${update.pushToken}`);
+    if (update.pushToken) await releasePushToken(transaction, update.pushToken, userId);
     assertValidUpdate(await lockUser(transaction, userId), update, now);
-    if (update.pushToken) {
-      // A token identifies a phone, which belongs to the account that registered it last.
-      await transaction
-        .update(users)
-        .set({ pushToken: null })
-        .where(eq(users.pushToken, update.pushToken));
-    }
     await transaction.update(users).set(update).where(eq(users.id, userId));
   });
+}
+
+/** A token identifies a phone, which belongs to the account that registered it last. */
+async function releasePushToken(
+  transaction: Database,
+  pushToken: string,
+  newOwnerId: string,
+): Promise<void> {
+  await acquireAdvisoryLock(transaction, `push_token:${pushToken}`);
+  const isOldOwner = eq(users.pushToken, pushToken);
+  // Locking both owners in ID order prevents a deadlock.
+  await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(or(isOldOwner, eq(users.id, newOwnerId)))
+    .orderBy(users.id)
+    .for('update');
+  await transaction.update(users).set({ pushToken: null }).where(isOldOwner);
 }
 
 /** Checks the rules that depend on the date or on stored values. */

@@ -1,5 +1,6 @@
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 
+import { acquireAdvisoryLock } from './advisoryLock';
 import { connectDatabase } from './connection';
 import { disableDatabase, enableDatabase } from '../../test/databases';
 import {
@@ -9,7 +10,7 @@ import {
   listStoredWorkoutIds,
   startPushGateway,
 } from '../../test/faults';
-import { startServerProcess } from '../../test/serverProcess';
+import { startServerProcess, waitUntil } from '../../test/serverProcess';
 import { setUpTestServer } from '../../test/testServer';
 
 const RETRYABLE_ERROR = [500, 'Something went wrong on our side. Please try again.'];
@@ -57,6 +58,22 @@ it('releases a connection that is lost just before a transaction begins', async 
   await expect(db.transaction(async () => {})).rejects.toThrow('begin');
 
   expect(db.$client.totalCount).toBe(0);
+});
+
+it('repeats the transaction that a deadlock rolled back', async () => {
+  let attemptCount = 0;
+  function acquireLocks(firstName, secondName) {
+    return server.context.db.transaction(async (transaction) => {
+      await acquireAdvisoryLock(transaction, firstName);
+      attemptCount += 1;
+      await waitUntil(() => attemptCount >= 2);
+      await acquireAdvisoryLock(transaction, secondName);
+    });
+  }
+
+  await Promise.all([acquireLocks('a', 'b'), acquireLocks('b', 'a')]);
+
+  expect(attemptCount).toBe(3);
 });
 
 it('stores an upload exactly once when its connection is cut', async () => {

@@ -32,8 +32,9 @@ async function main(): Promise<void> {
   await migrateDatabase(context.db, logger);
   const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   const app = await createApp(context);
-  await app.listen({ host: config.HOST, port: config.PORT });
   const worker = await startWorker(context);
+  // Listening comes last, so that a server that answers /health can no longer fail to start.
+  await app.listen({ host: config.HOST, port: config.PORT });
 
   await stopSignal;
   logger.info('Server stopping');

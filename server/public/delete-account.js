@@ -11,7 +11,7 @@ handleSubmit(emailForm, async () => {
 handleSubmit(codeForm, async () => {
   const credentials = { email: emailForm.email.value, code: codeForm.code.value };
   const { token } = await (await sendRequest('POST', 'auth/verify', credentials)).json();
-  await sendRequest('DELETE', 'me', {}, { Authorization: `Bearer ${token}` });
+  await sendRequest('DELETE', 'me', undefined, { Authorization: `Bearer ${token}` });
   document.querySelector('#confirmation').hidden = false;
 });
 

@@ -43,7 +43,7 @@ export const INSIGHT_JOBS: Job[] = [
  * failure delays nobody else.
  */
 export async function enqueueDueInsights(db: Database, now: number): Promise<void> {
-  // The job of a crashed worker stays locked for hours, so stale reports get a new one.
+  // The job of a crashed worker stays locked for 10 minutes, so stale reports get a new one.
   for (const { userId } of await db.select().from(staleInsights)) {
     await enqueueRegeneration(db, userId);
   }

@@ -1,7 +1,7 @@
 import { formatInstant } from '@exerta/domain/clock';
 import type { Page, PageQuery } from '@exerta/domain/schemas/common';
 import type { ContentReport, NewContentReport } from '@exerta/domain/schemas/contentReport';
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { reports } from './tables';
 import { publicUserColumns, users } from '../account/tables';
@@ -9,13 +9,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/connection';
 import { prepareQuery } from '../db/preparedQuery';
 import { createNotFoundError } from '../http/errors';
-import {
-  buildPage,
-  getPageValues,
-  isBelowCursor,
-  NEWEST_FIRST,
-  ROW_LIMIT,
-} from '../http/pagination';
+import { buildPage, getPageValues, limitToDescendingPage, NEWEST_FIRST } from '../http/pagination';
 import { buildPhotoUrl } from '../media/photos';
 import { lockVisiblePost } from '../posts/access';
 import { isVisibleComment } from '../posts/comments';
@@ -46,20 +40,22 @@ export function createReport(
 }
 
 const selectReports = prepareQuery('select_reports', (db) =>
-  db
-    .select({
-      ...getTableColumns(reports),
-      author: publicUserColumns,
-      text: sql<string>`coalesce(${comments.text}, ${posts.text})`,
-      photoFileNames: posts.photoFileNames,
-    })
-    .from(reports)
-    .innerJoin(posts, eq(posts.id, reports.postId))
-    .leftJoin(comments, eq(comments.id, reports.commentId))
-    .innerJoin(users, eq(users.id, sql`coalesce(${comments.userId}, ${posts.userId})`))
-    .where(isBelowCursor(reports.createdAt, reports.id))
-    .orderBy(desc(reports.createdAt), desc(reports.id))
-    .limit(ROW_LIMIT),
+  limitToDescendingPage(
+    db
+      .select({
+        ...getTableColumns(reports),
+        author: publicUserColumns,
+        text: sql<string>`coalesce(${comments.text}, ${posts.text})`,
+        photoFileNames: posts.photoFileNames,
+      })
+      .from(reports)
+      .innerJoin(posts, eq(posts.id, reports.postId))
+      .leftJoin(comments, eq(comments.id, reports.commentId))
+      .innerJoin(users, eq(users.id, sql`coalesce(${comments.userId}, ${posts.userId})`))
+      .$dynamic(),
+    undefined,
+    [reports.createdAt, reports.id],
+  ),
 );
 
 export async function listReports(

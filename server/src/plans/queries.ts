@@ -1,13 +1,19 @@
 import type { Page, PageQuery } from '@exerta/domain/schemas/common';
 import type { Plan } from '@exerta/domain/schemas/plan';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { planGrants, plans } from './tables';
 import { users } from '../account/tables';
 import type { Database } from '../db/connection';
 import { prepareQuery, type PreparedQuery } from '../db/preparedQuery';
 import { createNotFoundError } from '../http/errors';
-import { buildPage, getPageValues, limitToDescendingPage, NEWEST_FIRST } from '../http/pagination';
+import {
+  buildPage,
+  getPageValues,
+  isBelowCursor,
+  NEWEST_FIRST,
+  ROW_LIMIT,
+} from '../http/pagination';
 
 /** Prepares the query for the user's plans that match `condition`, most recently granted first. */
 function prepareOwnedPlans(
@@ -15,16 +21,14 @@ function prepareOwnedPlans(
   condition: SQL,
 ): PreparedQuery<Plan & { grantedAt: string }> {
   return prepareQuery(name, (db) =>
-    limitToDescendingPage(
-      db
-        .select({ ...getTableColumns(plans), grantedAt: planGrants.grantedAt })
-        .from(users)
-        .innerJoin(planGrants, eq(planGrants.email, users.email))
-        .innerJoin(plans, eq(plans.id, planGrants.planId))
-        .$dynamic(),
-      and(eq(users.id, sql.placeholder('userId')), condition),
-      [planGrants.grantedAt, planGrants.planId],
-    ),
+    db
+      .select({ ...getTableColumns(plans), grantedAt: planGrants.grantedAt })
+      .from(users)
+      .innerJoin(planGrants, eq(planGrants.email, users.email))
+      .innerJoin(plans, eq(plans.id, planGrants.planId))
+      .where(and(eq(users.id, sql.placeholder('userId')), condition))
+      .orderBy(desc(planGrants.grantedAt), desc(planGrants.planId))
+      .limit(ROW_LIMIT),
   );
 }
 

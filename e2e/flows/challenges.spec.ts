@@ -58,7 +58,8 @@ test('leaving a challenge makes it available again', async ({ app, server }) => 
   await app.pressButton(/^Get moving/);
   await app.pressButton('Join Get moving');
 
-  await app.pressButton('Leave challenge');
+  await app.pressButton('Back');
+  await app.pressButton('Leave Get moving');
   await app.pressButton('Leave');
 
   await expect(

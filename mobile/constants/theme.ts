@@ -97,6 +97,8 @@ export const TEXT_STYLES = {
   heading: { fontSize: 17, lineHeight: 23, weight: 'semibold', maxScale: 1.8 },
   body: { fontSize: 15, lineHeight: 21, weight: 'regular', maxScale: 2 },
   label: { fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 2 },
+  /** A label in a control, a tag or a table, which has no room to wrap. */
+  compactLabel: { fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 1.3 },
   caption: { fontSize: 11, lineHeight: 14, weight: 'semibold', maxScale: 1.3 },
 } as const;
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -6,11 +6,24 @@ import { Text } from './Text';
 
 export type { ChoiceProps };
 
+const SELECTED_STYLES = {
+  primary: { fillClassName: 'bg-primary', textColor: 'onPrimary' },
+  /** Under a `SegmentedControl`, with which a second primary fill would compete. */
+  neutral: { fillClassName: 'bg-text', textColor: 'background' },
+} as const;
+
+interface ChipGroupProps<Value> extends ChoiceProps<Value> {
+  variant?: keyof typeof SELECTED_STYLES;
+  isScrollable?: boolean;
+}
+
 /** A single choice among chips, which wrap or, with `isScrollable`, scroll to the screen's edges. */
 export function ChipGroup<Value>({
+  variant = 'primary',
   isScrollable = false,
   ...props
-}: ChoiceProps<Value> & { isScrollable?: boolean }): ReactNode {
+}: ChipGroupProps<Value>): ReactNode {
+  const { fillClassName, textColor } = SELECTED_STYLES[variant];
   const chips = (
     <RadioGroup
       {...props}
@@ -18,8 +31,8 @@ export function ChipGroup<Value>({
       optionClassName="min-h-11 min-w-11 justify-center"
       renderOption={({ label }, isSelected) => (
         <View
-          className={`items-center rounded-full px-3 py-2 ${isSelected ? 'bg-primary' : 'bg-text/[0.07]'}`}>
-          <Text variant="label" weight="semibold" color={isSelected ? 'onPrimary' : 'text'}>
+          className={`items-center rounded-full px-3 py-2 ${isSelected ? fillClassName : 'bg-text/[0.07]'}`}>
+          <Text variant="compactLabel" weight="semibold" color={isSelected ? textColor : 'text'}>
             {label}
           </Text>
         </View>

@@ -1,4 +1,5 @@
 import { calculateProgressFraction, formatGoal } from '@exerta/domain/challenges/display';
+import { canLeave } from '@exerta/domain/challenges/schedule';
 import type { Challenge } from '@exerta/domain/schemas/challenge';
 import { getZone } from '@exerta/domain/zones';
 import { useNavigation } from '@react-navigation/native';
@@ -15,11 +16,22 @@ import { useCurrentMinute } from '@/hooks/useClock';
 
 import { formatStatus } from './challengeDates';
 import { JoinButton } from './JoinButton';
+import { LeaveIconButton } from './LeaveButton';
+
+interface ChallengeCardProps {
+  challenge: Challenge;
+  isLeaveOffered?: boolean;
+}
 
 /** Shows the progress of a joined challenge, and Join on any other. */
-export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNode {
+export function ChallengeCard({
+  challenge,
+  isLeaveOffered = false,
+}: ChallengeCardProps): ReactNode {
   const navigation = useNavigation();
-  const statusText = formatStatus(challenge, useCurrentMinute());
+  const now = useCurrentMinute();
+  const statusText = formatStatus(challenge, now);
+  const hasLeaveButton = isLeaveOffered && canLeave(challenge, now);
   const { id, title, creator, entry } = challenge;
   const zone = getZone(challenge.minEffort);
   const isCompleted = Boolean(entry?.completedAt);
@@ -29,7 +41,7 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNod
         aria-label={`${title}, ${formatGoal(challenge)}, ${statusText}`}
         onPress={() => navigation.navigate('Challenge', { challengeId: id })}
         className="flex-1 gap-2.5 py-4 pl-[18px]">
-        <View className="flex-row items-center gap-3">
+        <View className={`flex-row items-center gap-3 ${hasLeaveButton ? 'pr-8' : ''}`}>
           <IconTile icon={isCompleted ? 'trophy' : 'ribbon'} color={getZoneTextColor(zone)} />
           <View className="flex-1">
             <Text weight="semibold" numberOfLines={2}>
@@ -69,8 +81,9 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNod
           </View>
         )}
       </Pressable>
-      {/* A list recycles this card, and the key keeps a pending join from moving with it. */}
+      {/* A list recycles this card, and the key keeps a pending request from moving with it. */}
       {!entry && <JoinButton key={id} challenge={challenge} size="small" />}
+      {hasLeaveButton && <LeaveIconButton key={id} challenge={challenge} />}
     </View>
   );
 }

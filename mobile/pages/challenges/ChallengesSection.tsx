@@ -24,17 +24,17 @@ const STATUS_OPTIONS = [
 
 const EMPTY_STATES = {
   current: {
-    icon: 'ribbon',
+    icon: 'ribbon-outline',
     title: 'No challenges right now',
     message: 'Set a goal for yourself and your followers.',
   },
   completed: {
-    icon: 'trophy',
+    icon: 'trophy-outline',
     title: 'No completed challenges yet',
     message: 'Reach a challenge’s minutes in time and it’s kept here.',
   },
   expired: {
-    icon: 'hourglass',
+    icon: 'hourglass-outline',
     title: 'No expired challenges',
     message: 'When time runs out on a challenge you joined, it moves here.',
   },
@@ -65,13 +65,14 @@ export function ChallengesSection(): ReactNode {
         typeof item === 'string' ? (
           <SectionHeader title={item} />
         ) : (
-          <ChallengeCard challenge={item} />
+          <ChallengeCard challenge={item} isLeaveOffered />
         )
       }
       ListHeaderComponent={
         <View className="flex-row items-center gap-2 pb-2">
           <View className="flex-1">
             <ChipGroup
+              variant="neutral"
               label="Challenge status"
               options={STATUS_OPTIONS}
               value={status}

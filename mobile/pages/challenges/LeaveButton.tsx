@@ -1,35 +1,37 @@
+import type { Challenge } from '@exerta/domain/schemas/challenge';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useConfirmation } from '@/components/ui/ConfirmDialog';
-import { useToast } from '@/components/ui/Toast';
-import { useLeaveChallenge } from '@/hooks/useChallenges';
+import { IconButton } from '@/components/ui/IconButton';
 
+import { useLeaveConfirmation } from './useLeaveConfirmation';
+
+/** Leaves the challenge and closes its screen. */
 export function LeaveButton({ challengeId }: { challengeId: string }): ReactNode {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { showError } = useToast();
-  const { mutate: leaveChallenge, isPending } = useLeaveChallenge();
-
-  async function confirmLeave(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'exit-outline',
-      title: 'Leave this challenge?',
-      message: 'Your workouts and badges stay. If you rejoin, your minutes count again.',
-      confirmLabel: 'Leave',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    leaveChallenge(challengeId, { onSuccess: () => navigation.goBack(), onError: showError });
-  }
-
+  const { confirmLeave, isPending } = useLeaveConfirmation(challengeId, () => navigation.goBack());
   return (
     <Button
       variant="secondary"
       label="Leave challenge"
       isLoading={isPending}
       onPress={confirmLeave}
+    />
+  );
+}
+
+/** Sits in the top right corner of a `ChallengeCard`. */
+export function LeaveIconButton({ challenge }: { challenge: Challenge }): ReactNode {
+  const { confirmLeave, isPending } = useLeaveConfirmation(challenge.id);
+  return (
+    <IconButton
+      variant="plain"
+      icon="exit-outline"
+      label={`Leave ${challenge.title}`}
+      isDisabled={isPending}
+      onPress={confirmLeave}
+      className="absolute right-1.5 top-4"
     />
   );
 }

@@ -49,6 +49,16 @@ it('shows distance and pace in imperial units', async () => {
   expect(screen.getByText('/mi at effort 60')).toBeOnTheScreen();
 });
 
+it('steps back from a week that fails to load', async () => {
+  await renderReport(repeatWeek(2, [{}]));
+  fakeApi.onGet('/insights/2026-12-21').networkError();
+
+  await pressButton('Previous week');
+  await pressButton('Next week');
+
+  expect(navigationRef.getCurrentRoute().params).toEqual(LAST_WEEK);
+});
+
 it('opens a week from its training load bar', async () => {
   await renderReport(repeatWeek(3, [{}]));
 

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@exerta/domain/localDate';
 import type { ReactNode } from 'react';
 
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -6,11 +7,12 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { formatWeekRange } from '@/helper/dates';
 import { useToday } from '@/hooks/useClock';
-import { useInsight } from '@/hooks/useInsights';
+import { useInsight, useInsightList } from '@/hooks/useInsights';
 import type { ScreenProps } from '@/navigation/stack';
 
 import { ReportCards } from './ReportCards';
 import { ShareReportButton } from './share/ShareReportButton';
+import { findAdjacentWeeks, WeekStepper } from './WeekStepper';
 
 export function InsightReportScreen({
   route,
@@ -18,21 +20,25 @@ export function InsightReportScreen({
 }: ScreenProps<'InsightReport'>): ReactNode {
   const { weekStart } = route.params;
   const query = useInsight(weekStart);
+  const { data: listedInsights = [] } = useInsightList();
   const title = formatWeekRange(weekStart, useToday());
   const shareButton = query.data && query.data.workouts > 0 && (
     <ShareReportButton insight={query.data} />
   );
+  function openWeek(otherWeekStart: LocalDate): void {
+    navigation.setParams({ weekStart: otherWeekStart });
+  }
+
   return (
     <Screen header={<ScreenHeader title={title} action={shareButton} />}>
       {/* The key returns the scroll position to the top when another week opens. */}
       <ScrollContent key={weekStart} onRefresh={query.refetch}>
+        <WeekStepper
+          {...(query.data ?? findAdjacentWeeks(listedInsights, weekStart))}
+          onOpenWeek={openWeek}
+        />
         <QueryContent query={query} skeletonHeights={[170, 170, 164, 220]}>
-          {(insight) => (
-            <ReportCards
-              insight={insight}
-              onOpenWeek={(otherWeekStart) => navigation.setParams({ weekStart: otherWeekStart })}
-            />
-          )}
+          {(insight) => <ReportCards insight={insight} onOpenWeek={openWeek} />}
         </QueryContent>
       </ScrollContent>
     </Screen>

@@ -19,7 +19,6 @@ import { PeakEffortsCard } from './PeakEffortsCard';
 import { TipCard } from './TipCard';
 import { TotalTiles } from './TotalTiles';
 import { TrainingLoadCard } from './TrainingLoadCard';
-import { WeekStepper } from './WeekStepper';
 import { ZoneTimeCard } from './ZoneTimeCard';
 
 interface ReportCardsProps {
@@ -34,7 +33,6 @@ export function ReportCards({ insight, onOpenWeek }: ReportCardsProps): ReactNod
   const hasWorkouts = insight.workouts > 0;
   return (
     <>
-      <WeekStepper {...insight} onOpenWeek={onOpenWeek} />
       {hasUnsyncedWorkouts && (
         <Banner
           icon="sync"

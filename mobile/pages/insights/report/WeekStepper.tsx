@@ -1,11 +1,13 @@
 import type { LocalDate } from '@exerta/domain/localDate';
-import type { InsightDetail } from '@exerta/domain/schemas/insight';
+import type { Insight, InsightDetail } from '@exerta/domain/schemas/insight';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 
-interface WeekStepperProps extends Pick<InsightDetail, 'previousWeekStart' | 'nextWeekStart'> {
+type AdjacentWeeks = Pick<InsightDetail, 'previousWeekStart' | 'nextWeekStart'>;
+
+interface WeekStepperProps extends AdjacentWeeks {
   onOpenWeek: (weekStart: LocalDate) => void;
 }
 
@@ -39,4 +41,13 @@ export function WeekStepper({
       )}
     </View>
   );
+}
+
+/** For a report that has not loaded. `insights` is newest first. */
+export function findAdjacentWeeks(insights: Insight[], weekStart: LocalDate): AdjacentWeeks {
+  const weekStarts = insights.map((insight) => insight.weekStart);
+  return {
+    previousWeekStart: weekStarts.find((date) => date < weekStart) ?? null,
+    nextWeekStart: weekStarts.findLast((date) => date > weekStart) ?? null,
+  };
 }

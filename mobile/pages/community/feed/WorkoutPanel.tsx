@@ -1,10 +1,4 @@
-import {
-  formatDistance,
-  formatDuration,
-  formatPaceOrSpeed,
-  formatPoints,
-  joinQuantity,
-} from '@exerta/domain/format';
+import { formatDuration, formatPaceOrSpeed, joinQuantity } from '@exerta/domain/format';
 import type { PublicUser } from '@exerta/domain/schemas/publicUser';
 import type { SharedWorkout } from '@exerta/domain/schemas/sharedWorkout';
 import type { Units } from '@exerta/domain/units';
@@ -17,12 +11,11 @@ import { View } from 'react-native';
 
 import { ActivityTile } from '@/components/ActivityTile';
 import { RouteMap } from '@/components/charts/RouteMap';
-import { ZoneBar } from '@/components/charts/ZoneBar';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
-import { Stat } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/useUser';
+import { WorkoutFigures } from '@/pages/workout/WorkoutFigures';
 
 interface WorkoutPanelProps {
   workout: SharedWorkout;
@@ -56,16 +49,7 @@ export function WorkoutPanel({ workout, routeShape, author }: WorkoutPanelProps)
         <Icon name="chevron-forward" size={18} color="muted" />
       </View>
       {routeShape && <RouteMap shape={routeShape} height={132} />}
-      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
-        <Stat label="Points" value={formatPoints(workout.effortPoints)} />
-        <Stat label="Avg effort" value={String(workout.avgEffort)} />
-        {workout.distanceM ? (
-          <Stat label="Distance" {...formatDistance(workout.distanceM, units)} />
-        ) : (
-          <Stat label="Max effort" value={String(workout.maxEffort)} />
-        )}
-      </View>
-      <ZoneBar zoneSec={workout.zoneSec} />
+      <WorkoutFigures workout={workout} />
     </Pressable>
   );
 }

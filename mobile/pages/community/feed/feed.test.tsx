@@ -137,6 +137,15 @@ it('hides a post that is deleted offline', async () => {
   expect(screen.getByText('Training is better together')).toBeOnTheScreen();
 });
 
+it('shows no maximum effort for an estimated workout', async () => {
+  const workout = buildWorkout({ durationSec: 1800 });
+
+  await renderFeed(buildPost({ workoutId: workout.id, workout }));
+
+  expect(screen.getByLabelText('Time: 30:00')).toBeOnTheScreen();
+  expect(screen.queryByText('Max effort')).toBeNull();
+});
+
 it('hides the post of a workout that is deleted offline', async () => {
   const workout = buildWorkout({ title: 'Canal loop' });
   stubRecentWorkouts([workout]);

@@ -25,16 +25,19 @@ export function PlanStepRow({ step, onPress }: PlanStepRowProps): ReactNode {
   const content = (
     <View className="min-h-11 flex-row items-center gap-3">
       <View className="flex-1 gap-2">
-        <View className="flex-row items-end gap-3">
-          <View className="flex-1">
-            <Text weight="semibold">{name}</Text>
+        <View>
+          <Text weight="semibold">{name}</Text>
+          <View className="flex-row flex-wrap justify-between gap-x-3">
             <Text variant="label" color="muted">
               {goal}
             </Text>
+            <Text
+              variant="label"
+              weight="bold"
+              color={getZoneTextColor(
+                getStepZone(step),
+              )}>{`Effort ${targetLow}–${targetHigh}`}</Text>
           </View>
-          <Text variant="label" weight="bold" color={getZoneTextColor(getStepZone(step))}>
-            {`Effort ${targetLow}–${targetHigh}`}
-          </Text>
         </View>
         <TargetRangeBar step={step} />
       </View>

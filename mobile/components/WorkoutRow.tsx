@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { formatRelativeDate } from '@/helper/dates';
 import { useToday } from '@/hooks/useClock';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { useUser } from '@/hooks/useUser';
 
 import { ActivityTile } from './ActivityTile';
@@ -36,6 +37,7 @@ interface WorkoutRowProps {
 export function WorkoutRow({ workout, onPress, className = '' }: WorkoutRowProps): ReactNode {
   const { units } = useUser();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const details = [
     formatRelativeDate(workout.localDate, today),
     formatDuration(workout.durationSec),
@@ -46,8 +48,11 @@ export function WorkoutRow({ workout, onPress, className = '' }: WorkoutRowProps
     <Pressable onPress={() => onPress()} className={`flex-row items-center gap-3 ${className}`}>
       <ActivityTile type={workout.type} />
       <View className="flex-1">
-        <View className="flex-row items-baseline gap-1">
-          <Text weight="semibold" numberOfLines={1} className="mr-1 flex-1">
+        <View className="flex-row flex-wrap items-baseline gap-x-1">
+          <Text
+            weight="semibold"
+            numberOfLines={hasLargeText ? 2 : 1}
+            className={hasLargeText ? 'w-full' : 'mr-1 flex-1'}>
             {workout.title}
           </Text>
           <Text variant="heading" weight="bold">
@@ -60,8 +65,8 @@ export function WorkoutRow({ workout, onPress, className = '' }: WorkoutRowProps
         <Text variant="label" color="muted">
           {details.join(' · ')}
         </Text>
-        <View className="mt-1.5 flex-row items-center gap-1.5">
-          <View className="flex-1">
+        <View className="mt-1.5 flex-row flex-wrap items-center gap-1.5">
+          <View className="min-w-10 flex-1">
             <ZoneBar zoneSec={workout.zoneSec} height={5} />
           </View>
           {isEstimated(workout) && <Tag size="small" label="Estimated" />}

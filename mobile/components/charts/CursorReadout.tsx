@@ -19,18 +19,18 @@ interface CursorReadoutProps {
 /** Stays on one line, so the chart under it does not move. The chart itself speaks these values. */
 export function CursorReadout({ cursorT, readings }: CursorReadoutProps): ReactNode {
   return (
-    <Text aria-hidden variant="label" color="muted" numberOfLines={1} adjustsFontSizeToFit>
+    <Text aria-hidden variant="compactLabel" color="muted" numberOfLines={1} adjustsFontSizeToFit>
       {cursorT === null ? (
         'Drag across the chart to see any moment'
       ) : (
-        <Text variant="label" weight="semibold" isTabular>
+        <Text variant="compactLabel" weight="semibold" isTabular>
           {formatElapsedTime(cursorT)}
         </Text>
       )}
       {readings.map(({ text, color }, index) => (
         <Text
           key={index}
-          variant="label"
+          variant="compactLabel"
           color={color ?? 'muted'}
           weight={color ? 'semibold' : 'regular'}
           isTabular>

@@ -71,7 +71,7 @@ export function Button({
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && icon && <Icon name={icon} size={isSmall ? 16 : 19} color={color} />}
       <Text
-        variant={isSmall ? 'label' : 'body'}
+        variant={isSmall ? 'compactLabel' : 'body'}
         weight="bold"
         color={color}
         className="shrink text-center">

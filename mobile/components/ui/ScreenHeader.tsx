@@ -17,7 +17,13 @@ export function ScreenHeader({ title, action }: HeaderProps): ReactNode {
   return (
     <View className="flex-row items-center gap-2">
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
-      <Text role="heading" variant="heading" numberOfLines={1} className="flex-1 text-center">
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
+        className="flex-1 text-center">
         {title}
       </Text>
       <View className="min-w-11">{action}</View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SCREEN_PADDING, TEXT_STYLES } from '@/constants/theme';
+import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
 
 import { Text } from './Text';
 
@@ -9,6 +10,8 @@ const CARD_PADDING = 18;
 
 /** The mean character width of the widest figures, such as "40,000", relative to the font size. */
 const CHARACTER_WIDTH_EM = 0.65;
+/** A unit wraps under its figure instead of shrinking it further. */
+const MIN_FONT_SIZE_WITH_UNIT = 20;
 
 export interface StatProps {
   label: string;
@@ -53,12 +56,15 @@ export function Stat({
  * the largest font size at which the longest one fits its column.
  */
 export function StatGrid({ stats }: { stats: StatProps[] }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = fontScale > 1.15 ? 2 : 3;
+  const { width } = useWindowDimensions();
+  const columnCount = useHasLargeText() ? 2 : 3;
   const columnWidth = (width - 2 * (SCREEN_PADDING + CARD_PADDING)) / columnCount;
-  const maxWidthEm = Math.max(...stats.map(({ value }) => value.length)) * CHARACTER_WIDTH_EM;
-  const figureScale = Math.min(fontScale, TEXT_STYLES.figure.maxScale);
-  const fontSize = Math.min(TEXT_STYLES.figure.fontSize, columnWidth / maxWidthEm / figureScale);
+
+  const figureScale = useTextScale('figure');
+  const fontSize = Math.min(
+    TEXT_STYLES.figure.fontSize,
+    ...stats.map((stat) => calculateFittingFontSize(stat, columnWidth / figureScale)),
+  );
   return (
     <View className="flex-row flex-wrap gap-y-3">
       {stats.map((stat) => (
@@ -68,4 +74,11 @@ export function StatGrid({ stats }: { stats: StatProps[] }): ReactNode {
       ))}
     </View>
   );
+}
+
+function calculateFittingFontSize({ value, unit = '' }: StatProps, width: number): number {
+  const valueWidthEm = value.length * CHARACTER_WIDTH_EM;
+  const unitWidth = unit.length * CHARACTER_WIDTH_EM * TEXT_STYLES.label.fontSize;
+  const sizeWithUnit = Math.max((width - unitWidth) / valueWidthEm, MIN_FONT_SIZE_WITH_UNIT);
+  return Math.min(width / valueWidthEm, sizeWithUnit);
 }

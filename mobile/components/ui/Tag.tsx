@@ -24,7 +24,7 @@ export function Tag({ label, color = 'text', icon, size = 'regular' }: TagProps)
       className={`flex-row items-center gap-1 rounded-full ${isSmall ? 'px-2 py-0.5' : 'px-2.5 py-[5px]'}`}
       style={{ backgroundColor: applyOpacity(colors[color], TINT_OPACITIES.tag) }}>
       {icon && <Icon name={icon} size={isSmall ? 12 : 14} color={color} />}
-      <Text variant={isSmall ? 'caption' : 'label'} weight="semibold" color={color}>
+      <Text variant={isSmall ? 'caption' : 'compactLabel'} weight="semibold" color={color}>
         {label}
       </Text>
     </View>

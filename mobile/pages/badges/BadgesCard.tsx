@@ -22,7 +22,7 @@ export function BadgesCard(): ReactNode {
         title="Badges"
         accessory={
           <View className="flex-row items-center gap-1">
-            <Text variant="label" color="muted">
+            <Text variant="compactLabel" color="muted">
               {countText}
             </Text>
             <Icon name="chevron-forward" size={18} color="muted" />

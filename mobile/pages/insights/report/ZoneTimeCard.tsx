@@ -13,6 +13,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { getZoneColor } from '@/constants/theme';
+import { useTextScale } from '@/hooks/useTextScale';
 
 import { InfoButton } from './InfoButton';
 
@@ -42,6 +43,7 @@ export function ZoneTimeCard({ zoneSec, priorZoneSec }: ZoneTimes): ReactNode {
 }
 
 function ZoneRow({ zone, zoneSec, priorZoneSec }: ZoneTimes & { zone: Zone }): ReactNode {
+  const textScale = useTextScale('compactLabel');
   const label = `${zone} ${ZONES[zone].name}`;
   const durationSec = getZoneValue(zoneSec, zone);
   const priorDurationSec = getZoneValue(priorZoneSec, zone);
@@ -52,7 +54,7 @@ function ZoneRow({ zone, zoneSec, priorZoneSec }: ZoneTimes & { zone: Zone }): R
       role="group"
       aria-label={`Zone ${label}: ${formatDuration(durationSec)}, ${formatDuration(priorDurationSec)} the week before`}
       className="flex-row items-center gap-2">
-      <Text variant="label" weight="semibold" className="min-w-[23%]">
+      <Text variant="compactLabel" weight="semibold" style={{ minWidth: 66 * textScale }}>
         {label}
       </Text>
       <View aria-hidden className="h-4 flex-1 justify-center">
@@ -64,7 +66,12 @@ function ZoneRow({ zone, zoneSec, priorZoneSec }: ZoneTimes & { zone: Zone }): R
           />
         )}
       </View>
-      <Text variant="label" color="muted" isTabular className="min-w-[20%] text-right">
+      <Text
+        variant="compactLabel"
+        color="muted"
+        isTabular
+        className="text-right"
+        style={{ minWidth: 58 * textScale }}>
         {formatDuration(durationSec)}
       </Text>
     </View>

@@ -10,6 +10,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useToast } from '@/components/ui/Toast';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { useUpdateUser, useUser } from '@/hooks/useUser';
 
 import { UNIT_OPTIONS } from '../profileFields';
@@ -18,6 +19,7 @@ export function ProfileRows(): ReactNode {
   const navigation = useNavigation();
   const { showError } = useToast();
   const user = useUser();
+  const hasLargeText = useHasLargeText();
   const { mutateAsync, isPending, variables } = useUpdateUser();
   // A control shows its new value while it is being saved, and the stored one after a failure.
   const { isCoach, units } = { ...user, ...(isPending && variables) };
@@ -49,7 +51,7 @@ export function ProfileRows(): ReactNode {
         title="Units"
         subtitle={`${DISTANCE_UNITS[units].symbol}, ${WEIGHT_UNITS[units].symbol}`}
         accessory={
-          <View className="max-w-[55%]">
+          <View className={hasLargeText ? 'max-w-[35%]' : ''}>
             <ChipGroup
               label="Units"
               options={UNIT_OPTIONS}

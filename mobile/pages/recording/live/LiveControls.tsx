@@ -74,7 +74,7 @@ function Control({
         style={{ width: size, height: size }}>
         <Icon name={icon} size={size * 0.42} color={isPrimary ? 'onPrimary' : 'text'} />
       </View>
-      <Text variant="label" color="muted" maxFontSizeMultiplier={1.3}>
+      <Text variant="compactLabel" color="muted">
         {label}
       </Text>
     </Pressable>

@@ -54,7 +54,7 @@ function SensorChip({
       aria-label={spokenLabel}
       className="flex-row items-center gap-1.5 rounded-full bg-card px-2.5 py-[5px] dark:bg-raised">
       <Icon name={icon} size={14} color={color} />
-      <Text variant="label" weight="semibold" maxFontSizeMultiplier={1.3}>
+      <Text variant="compactLabel" weight="semibold">
         {label}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { getZoneColor } from '@/constants/theme';
+import { useTextScale } from '@/hooks/useTextScale';
 
 import { LINE_STYLES } from './lineStyles';
 import type { WorkoutPair } from './useComparison';
@@ -38,6 +39,7 @@ export function ZoneComparison({ first, second }: WorkoutPair): ReactNode {
 
 /** Two bars that grow outward from the zone's number. */
 function ZoneRow({ zone, firstSec, secondSec, maxSec }: ZoneRowProps): ReactNode {
+  const timeStyle = { minWidth: 56 * useTextScale('compactLabel') };
   const { name } = ZONES[zone];
   const firstTime = formatElapsedTime(firstSec);
   const secondTime = formatElapsedTime(secondSec);
@@ -47,23 +49,28 @@ function ZoneRow({ zone, firstSec, secondSec, maxSec }: ZoneRowProps): ReactNode
       role="group"
       aria-label={`Zone ${zone}, ${name}: ${firstTime} and ${secondTime}`}
       className="flex-row items-center">
-      <Text variant="label" weight="medium" color={LINE_STYLES.first.color} className="min-w-14">
+      <Text
+        variant="compactLabel"
+        weight="medium"
+        color={LINE_STYLES.first.color}
+        style={timeStyle}>
         {firstTime}
       </Text>
       <View aria-hidden className="flex-1" style={{ transform: [{ scaleX: -1 }] }}>
         <ProgressBar label={name} fraction={firstSec / maxSec} color={getZoneColor(zone)} />
       </View>
-      <Text variant="label" weight="bold" className="min-w-8 text-center">
+      <Text variant="compactLabel" weight="bold" className="min-w-8 text-center">
         Z{zone}
       </Text>
       <View aria-hidden className="flex-1">
         <ProgressBar label={name} fraction={secondSec / maxSec} color={getZoneColor(zone)} />
       </View>
       <Text
-        variant="label"
+        variant="compactLabel"
         weight="medium"
         color={LINE_STYLES.second.color}
-        className="min-w-14 text-right">
+        className="text-right"
+        style={timeStyle}>
         {secondTime}
       </Text>
     </View>

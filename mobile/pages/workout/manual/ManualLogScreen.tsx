@@ -50,13 +50,13 @@ export function ManualLogScreen({ navigation }: ScreenProps<'ManualLog'>): React
       footer={
         <>
           <ErrorBanner error={saveError} />
-          <View className="flex-row items-center gap-5">
+          <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2">
             <PointsPreview {...preview} />
             <Button
               label="Save workout"
               isLoading={isSaving}
               onPress={submitForm}
-              className="flex-1"
+              className="grow"
             />
           </View>
         </>

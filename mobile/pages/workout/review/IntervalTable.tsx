@@ -60,7 +60,7 @@ export function IntervalTable({
             {columns.map((column, columnIndex) => (
               <Text
                 key={column.title}
-                variant="label"
+                variant="compactLabel"
                 weight={columnIndex === 0 ? 'bold' : 'medium'}
                 style={{ flex: column.flex }}>
                 {column.getText(interval, index)}

@@ -4,12 +4,13 @@ import type { Timeline } from '@exerta/domain/schemas/timeline';
 import { calculateTargetTime } from '@exerta/domain/workout/targetTime';
 import { getZoneValue, ZONE_NUMBERS, ZONES, type ZoneValues } from '@exerta/domain/zones';
 import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { getZoneColor, type ColorName } from '@/constants/theme';
+import { useTextScale } from '@/hooks/useTextScale';
 
 interface TimeShare {
   label: string;
@@ -38,7 +39,7 @@ export function TargetCard({ timeline }: { timeline: Timeline }): ReactNode {
 
 /** Renders nothing when `shares` hold no time. */
 function TimeShareCard({ title, shares }: { title: string; shares: TimeShare[] }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale('compactLabel');
   const totalSec = sumBy(shares, (share) => share.durationSec);
   if (totalSec === 0) return null;
   return (
@@ -54,27 +55,27 @@ function TimeShareCard({ title, shares }: { title: string; shares: TimeShare[] }
             aria-label={`${label}: ${time}, ${percentage}`}
             className="flex-row items-center">
             <Text
-              variant="label"
+              variant="compactLabel"
               weight="semibold"
               className="shrink"
-              style={{ width: 70 * fontScale }}>
+              style={{ width: 70 * textScale }}>
               {label}
             </Text>
             <View aria-hidden className="flex-1">
               <ProgressBar label={label} fraction={durationSec / totalSec} color={color} />
             </View>
             <Text
-              variant="label"
+              variant="compactLabel"
               weight="semibold"
               className="text-right"
-              style={{ minWidth: 58 * fontScale }}>
+              style={{ minWidth: 58 * textScale }}>
               {time}
             </Text>
             <Text
-              variant="label"
+              variant="compactLabel"
               color="muted"
               className="text-right"
-              style={{ minWidth: 46 * fontScale }}>
+              style={{ minWidth: 46 * textScale }}>
               {percentage}
             </Text>
           </View>

@@ -49,7 +49,7 @@ test('the summary image goes to the composer', async ({ app }) => {
   await openLastWeekReport(app, ['2027-01-05']);
 
   await app.pressButton('Share this week');
-  await app.pressButton('Post to feed');
+  await app.pressButton('Share to feed');
 
   await expect(app.getByRole('button', 'Remove photo 1')).toBeVisible();
 });

@@ -20,7 +20,7 @@ test('a forgotten monitor returns to the scan list', async ({ app }) => {
   await app.pressButton('Change monitor');
 
   await app.pressButton('Forget monitor');
-  await app.pressButton('Forget');
+  await app.pressButton('Yes, forget it');
 
   await expect(app.getByRole('button', 'Pair Simulated monitor')).toBeVisible();
 });

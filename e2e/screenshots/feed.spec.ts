@@ -100,7 +100,7 @@ test('A shared weekly report', async ({ app, captureScreen }) => {
   await app.openAs(TEST_LOGINS.runner);
   await app.pressButton(/^Your weekly report is ready/);
   await app.pressButton('Share this week');
-  await app.pressButton(/to feed$/);
+  await app.pressButton('Share to feed');
   await expect(app.getByRole('button', 'Remove photo 1')).toBeVisible();
   await app.pressButton('Post');
   await expect(app.getByRole('button', 'Like, 0 likes')).toBeVisible();

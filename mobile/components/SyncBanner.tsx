@@ -27,10 +27,13 @@ export function SyncBanner(): ReactNode {
   }
   if (isOnline) return null;
   if (items.length === 0)
-    return <Banner icon="cloud-offline" message="You’re offline. Showing saved data." />;
+    return (
+      <Banner icon="cloud-offline" color="muted" message="You’re offline. Showing saved data." />
+    );
   return (
     <Banner
       icon="cloud-offline"
+      color="muted"
       message={`You’re offline. ${formatCount(items.length, 'change')} to sync.`}
       action={action}
     />

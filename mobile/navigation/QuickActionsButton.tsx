@@ -24,7 +24,7 @@ export function QuickActionsButton(): ReactNode {
       icon: 'create',
       iconColor: 'zone1Text',
       title: 'Log a workout',
-      subtitle: 'Add one you have already done',
+      subtitle: 'Add one you’ve already done',
       onPress: () => navigation.navigate('ManualLog'),
     },
     {

@@ -2,13 +2,15 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { FLOATING_SHADOW } from '@/constants/theme';
+import { applyOpacity, FLOATING_SHADOW } from '@/constants/theme';
+import { useThemeColors } from '@/hooks/useThemeColors';
 import { MinimizedWorkoutBar } from '@/pages/recording/MinimizedWorkoutBar';
 
 import { QuickActionsButton } from './QuickActionsButton';
@@ -20,10 +22,14 @@ const TABS = [
   { name: 'Community', icon: 'people' },
 ] as const;
 
-const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+  fade: { position: 'absolute', top: -16, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+});
 
 /** Floats above the content and reports its height, which `useScrollProps` keeps clear. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { background } = useThemeColors();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const selectedName = state.routeNames[state.index];
   return (
@@ -31,6 +37,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       className="absolute inset-x-0 bottom-0 gap-3 px-5"
       style={[styles.container, { paddingBottom: insets.bottom + 8 }]}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}>
+      <LinearGradient
+        colors={[applyOpacity(background, 0), background]}
+        locations={[0, 0.4]}
+        style={styles.fade}
+      />
       <MinimizedWorkoutBar />
       <View className="flex-row gap-2.5">
         <View

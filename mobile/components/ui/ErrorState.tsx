@@ -8,7 +8,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   return (
     <EmptyState
       icon={isNetworkError(error) ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      iconColor="error"
+      isError
       title="This didn’t load"
       message={getErrorMessage(error)}
       action={{ label: 'Retry', onPress: onRetry }}

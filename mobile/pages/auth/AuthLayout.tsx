@@ -4,21 +4,18 @@ import { View } from 'react-native';
 
 import { Logo } from '@/components/Logo';
 import { IconButton } from '@/components/ui/IconButton';
+import { IntroCard, type IntroCardProps } from '@/components/ui/IntroCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Text } from '@/components/ui/Text';
 
-interface AuthLayoutProps {
-  title: string;
-  message: string;
+interface AuthLayoutProps extends IntroCardProps {
   submitButton: ReactNode;
 }
 
 export function AuthLayout({
-  title,
-  message,
   submitButton,
   children,
+  ...introProps
 }: PropsWithChildren<AuthLayoutProps>): ReactNode {
   const navigation = useNavigation();
 
@@ -39,12 +36,7 @@ export function AuthLayout({
       }
       footer={submitButton}>
       <ScrollContent>
-        <View className="mb-2 mt-2 gap-1">
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color="muted">{message}</Text>
-        </View>
+        <IntroCard {...introProps} />
         {children}
       </ScrollContent>
     </Screen>

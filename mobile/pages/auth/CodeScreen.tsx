@@ -40,6 +40,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
 
   return (
     <AuthLayout
+      icon="mail-open"
       title="Check your email"
       message={`We sent a code to ${email}. It works for 10 minutes.`}
       submitButton={<Button label="Continue" isLoading={signIn.isPending} onPress={submitForm} />}>

@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/navigation/stack';
 
 import { AuthLayout } from './AuthLayout';
 import { EMAIL_FIELD } from './fieldProps';
+import { SignUpStepsCard } from './SignUpStepsCard';
 
 const TITLES = {
   signUp: 'Create your account',
@@ -40,6 +41,7 @@ export function EmailScreen({ navigation, route }: ScreenProps<'Email'>): ReactN
 
   return (
     <AuthLayout
+      icon="mail"
       title={TITLES[purpose]}
       message="We’ll email you a 6-digit code to confirm it’s you."
       submitButton={
@@ -62,6 +64,7 @@ export function EmailScreen({ navigation, route }: ScreenProps<'Email'>): ReactN
         />
       )}
       <LegalLinks introduction="By continuing you agree to these:" />
+      {purpose === 'signUp' && <SignUpStepsCard />}
     </AuthLayout>
   );
 }

@@ -30,6 +30,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 
   return (
     <AuthLayout
+      icon="log-in"
       title="Welcome back"
       message={
         expiredEmail

@@ -37,8 +37,8 @@ export function HomeScreen(): ReactNode {
                 <FirstWorkoutCard />
               )}
               <TodayTiles summary={summary} />
-              {summary.hasWorkouts && <PushPromptCard />}
               <UnreadReportCard />
+              {summary.hasWorkouts && <PushPromptCard />}
               <ActiveChallenges />
             </>
           )}

@@ -28,8 +28,8 @@ export function PushPromptCard(): ReactNode {
       <ListRow
         icon="notifications"
         iconColor="violetText"
-        title="Know when your report is ready"
-        subtitle="Get a notification for your weekly report on Monday, and when a friend nudges you."
+        title="Turn on notifications?"
+        subtitle="For your weekly report on Monday, and nudges from friends"
       />
       <View className="flex-row gap-2">
         <Button

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { PagedList } from '@/components/ui/PagedList';
 import { Pressable } from '@/components/ui/Pressable';
@@ -13,13 +12,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { usePlans } from '@/hooks/usePlans';
-import { useUser } from '@/hooks/useUser';
-import type { ScreenProps } from '@/navigation/stack';
 
+import { NoPlansGuide } from './NoPlansGuide';
 import { PlanChart } from './PlanChart';
 
-export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactNode {
-  const { email } = useUser();
+export function PlansScreen(): ReactNode {
   const list = usePlans();
   return (
     <Screen header={<ScreenHeader title="Plans" />}>
@@ -28,14 +25,7 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactNode {
         keyExtractor={(plan) => plan.id}
         renderItem={({ item }) => <PlanCard plan={item} />}
         skeletonHeight={160}
-        emptyState={
-          <EmptyState
-            icon="clipboard-outline"
-            title="No plans yet"
-            message={`A plan gives you a target effort for each exercise. Plans bought on the Exerta website with ${email} appear here after you sign in.`}
-            action={{ label: 'Train without a plan', onPress: () => navigation.navigate('StartWorkout') }}
-          />
-        }
+        emptyState={<NoPlansGuide />}
       />
     </Screen>
   );

@@ -21,9 +21,7 @@ function renderPlans(items) {
 it('explains where plans come from when the account has none', async () => {
   await renderPlans([]);
 
-  expect(
-    await screen.findByText(/bought on the Exerta website with maya@example.com/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Bought on the Exerta website')).toBeOnTheScreen();
 });
 
 it('starts a workout from the step that is pressed', async () => {

@@ -51,13 +51,13 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
         <Card>
           <ListRow
             icon="clipboard"
+            iconColor="violetText"
             title="Plans"
             subtitle="Workouts with effort targets"
             onPress={() => navigation.navigate('Plans')}
           />
           <ListRow
             icon="settings"
-            iconColor="violetText"
             title="Settings"
             subtitle="Audio, units and account"
             onPress={openSettings}

@@ -54,7 +54,8 @@ it('forgets the paired monitor', async () => {
   await renderScreen('Settings');
 
   await pressButton(/Chest strap/);
-  await pressButton('Forget this monitor');
+  await pressButton('Forget monitor');
+  await pressButton('Yes, forget it');
 
   expect((await storage.readJson('settings')).pairedMonitor).toBeNull();
 });

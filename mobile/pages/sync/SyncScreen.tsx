@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { HeroCard } from '@/components/ui/HeroCard';
+import { IntroCard } from '@/components/ui/IntroCard';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Text } from '@/components/ui/Text';
 import { buildSinglePageState } from '@/hooks/queryState';
 import { useAccount } from '@/hooks/useAccount';
 import { useOutboxItems } from '@/hooks/useOutbox';
+import type { ScreenProps } from '@/navigation/stack';
 
 import { SyncItemCard } from './SyncItemCard';
 
-export function SyncScreen(): ReactNode {
+export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactNode {
   const { outbox } = useAccount();
   const items = useOutboxItems();
   const list = buildSinglePageState({ data: items, error: null, refetch: () => outbox.flush() });
@@ -31,6 +31,7 @@ export function SyncScreen(): ReactNode {
             icon="cloud-done-outline"
             title="Everything is synced"
             message="All your workouts and posts are saved to your account."
+            action={{ label: 'Done', onPress: navigation.goBack }}
           />
         }
       />
@@ -41,15 +42,11 @@ export function SyncScreen(): ReactNode {
 function SyncSummary({ itemCount }: { itemCount: number }): ReactNode {
   return (
     <View className="pb-3">
-      <HeroCard>
-        <Text role="heading" variant="section" color="white">
-          {formatCount(itemCount, 'change')} on this phone
-        </Text>
-        <Text color="white">
-          Exerta keeps every change until it reaches your account, even if you close the app or sign
-          out.
-        </Text>
-      </HeroCard>
+      <IntroCard
+        icon="cloud-upload"
+        title={`${formatCount(itemCount, 'change')} on this phone`}
+        message="Exerta keeps every change until it reaches your account, even if you close the app or sign out."
+      />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { MAX_POST_LENGTH } from '@exerta/domain/schemas/post';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
@@ -16,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useToast } from '@/components/ui/Toast';
 import { usePublishDraft } from '@/hooks/usePostMutations';
+import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/stack';
 import { useOpenTab } from '@/navigation/useOpenTab';
 import { isDraftEmpty } from '@/store/postDraft';
@@ -27,6 +29,7 @@ import { IncomingAttachment } from './IncomingAttachment';
 import { useDraftEditor } from './useDraftEditor';
 
 export function ComposerScreen(screenProps: ScreenProps<'Composer'>): ReactNode {
+  const user = useUser();
   const openTab = useOpenTab();
   const requestConfirmation = useConfirmation();
   const { showError } = useToast();
@@ -82,6 +85,21 @@ export function ComposerScreen(screenProps: ScreenProps<'Composer'>): ReactNode 
       }>
       <ScrollContent>
         <IncomingAttachment editor={editor} {...screenProps} />
+        <View className="flex-row items-center gap-3">
+          <Avatar user={user} size={44} />
+          <View className="flex-1">
+            <Text weight="semibold" numberOfLines={1}>
+              {user.displayName}
+            </Text>
+            <Text variant="label" color="muted">
+              Visible to your followers
+            </Text>
+          </View>
+          <Text
+            variant="compactLabel"
+            color={isTooLong ? 'error' : 'muted'}
+            isTabular>{`${formatNumber(characterCount)} / ${formatNumber(MAX_POST_LENGTH)}`}</Text>
+        </View>
         <TextField
           label="Post text"
           isLabelHidden
@@ -91,14 +109,6 @@ export function ComposerScreen(screenProps: ScreenProps<'Composer'>): ReactNode 
           onChangeText={(text) => editDraft({ text })}
           errorMessage={hasFailedValidation || isTooLong ? errorMessage : undefined}
         />
-        <View className="-mt-1 flex-row justify-between gap-3 px-1">
-          <Text variant="label" color="muted" className="shrink">
-            Visible to your followers
-          </Text>
-          <Text variant="label" color={isTooLong ? 'error' : 'muted'} isTabular>
-            {`${formatNumber(characterCount)} / ${formatNumber(MAX_POST_LENGTH)}`}
-          </Text>
-        </View>
         <Card>
           <View className="gap-4">
             <DraftWorkout editor={editor} />

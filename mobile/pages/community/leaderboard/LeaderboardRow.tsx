@@ -42,7 +42,7 @@ export function LeaderboardRow({ entry, leaderPoints }: LeaderboardRowProps): Re
               <ProgressBar label="Points" fraction={effortPoints / leaderPoints} height={5} />
             </View>
           ) : (
-            <Text variant="label" color="muted">
+            <Text variant="compactLabel" color="muted">
               No points yet
             </Text>
           )}
@@ -60,9 +60,11 @@ export function LeaderboardRow({ entry, leaderPoints }: LeaderboardRowProps): Re
 
 function RankMarker({ rank }: Pick<Standing, 'rank'>): ReactNode {
   return (
-    <View className="min-w-8 items-center px-1.5">
+    <View className="min-w-8 items-center px-1">
       {rank === 1 ? (
-        <Icon name="trophy" size={18} color="zone3Text" />
+        <View className="rounded-full bg-zone3 p-[5px]">
+          <Icon name="trophy" size={14} color="onPrimary" />
+        </View>
       ) : (
         <Text weight="bold" isTabular>
           {rank === null ? MISSING_VALUE : formatNumber(rank)}

@@ -39,7 +39,13 @@ export function LeaderboardSection(): ReactNode {
   return (
     <>
       <View className="-mt-1.5 flex-row flex-wrap items-center justify-between gap-x-3 px-5 pb-1.5">
-        <ChipGroup label="Ranking" options={SCOPES} value={scope} onChange={setScope} />
+        <ChipGroup
+          variant="neutral"
+          label="Ranking"
+          options={SCOPES}
+          value={scope}
+          onChange={setScope}
+        />
         <ResetCountdown />
       </View>
       {firstPage && isUserPinned && (

@@ -73,7 +73,13 @@ function FollowLists({ onFindPeople }: { onFindPeople: () => void }): ReactNode 
   return (
     <>
       <View className="px-5 py-1.5">
-        <ChipGroup label="People" options={DIRECTIONS} value={direction} onChange={setDirection} />
+        <ChipGroup
+          variant="neutral"
+          label="People"
+          options={DIRECTIONS}
+          value={direction}
+          onChange={setDirection}
+        />
       </View>
       <CardList
         key={direction}

@@ -21,15 +21,13 @@ export function TipCard({ insight }: { insight: InsightDetail }): ReactNode {
   const { weekStart, tipCode, tipTitle, tip, followUp, nextTarget } = insight;
   return (
     <Card>
-      <View className="flex-row gap-3">
-        <IconTile icon="bulb" color="zone3" />
-        <View className="flex-1 gap-0.5">
-          <Text role="heading" weight="semibold">
-            {tipTitle}
-          </Text>
-          <Text color="muted">{tip}</Text>
-        </View>
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="bulb" color="zone3" size={36} />
+        <Text role="heading" variant="heading" className="flex-1">
+          {tipTitle}
+        </Text>
       </View>
+      <Text color="muted">{tip}</Text>
       {tipCode === 'max_hr_exceeded' && (
         <Button
           variant="raised"

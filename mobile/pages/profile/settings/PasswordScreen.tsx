@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { IntroCard } from '@/components/ui/IntroCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -16,7 +17,6 @@ import { useUser } from '@/hooks/useUser';
 import { CODE_FIELD, NEW_PASSWORD_FIELD } from '@/pages/auth/fieldProps';
 import { ResendCodeButton } from '@/pages/auth/ResendCodeButton';
 
-import { IntroCard } from './IntroCard';
 import { SettingsForm } from './SettingsForm';
 
 const passwordFormSchema = codeVerificationSchema.omit({ email: true }).required();

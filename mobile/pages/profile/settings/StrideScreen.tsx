@@ -6,10 +6,10 @@ import { z } from 'zod';
 
 import { Banner } from '@/components/ui/Banner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { IntroCard } from '@/components/ui/IntroCard';
 import { useSettings } from '@/hooks/useSettings';
 import { useUser } from '@/hooks/useUser';
 
-import { IntroCard } from './IntroCard';
 import { SettingsForm } from './SettingsForm';
 import { getStrideField } from './strideField';
 

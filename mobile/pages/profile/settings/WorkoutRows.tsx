@@ -1,10 +1,8 @@
 import { formatQuantityWithUnit } from '@exerta/domain/quantityField';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { ActionSheet } from '@/components/ui/ActionSheet';
 import { ListRow } from '@/components/ui/ListRow';
-import { useToast } from '@/components/ui/Toast';
 import { useSettings } from '@/hooks/useSettings';
 import { useUser } from '@/hooks/useUser';
 
@@ -19,7 +17,13 @@ export function WorkoutRows(): ReactNode {
   const walkingStride = formatQuantityWithUnit(getStrideField(units), settings.walkingStrideM);
   return (
     <>
-      <MonitorRow />
+      <ListRow
+        icon="heart"
+        iconColor="zone5Text"
+        title="Heart rate monitor"
+        subtitle={settings.pairedMonitor?.name ?? 'Not paired'}
+        onPress={() => navigation.navigate('PairMonitor')}
+      />
       <ListRow
         icon="volume-high"
         iconColor="zone4Text"
@@ -33,46 +37,6 @@ export function WorkoutRows(): ReactNode {
         title="Stride length"
         subtitle={`Run ${runningStride} · Walk ${walkingStride}`}
         onPress={() => navigation.navigate('Stride')}
-      />
-    </>
-  );
-}
-
-function MonitorRow(): ReactNode {
-  const navigation = useNavigation();
-  const { showError } = useToast();
-  const {
-    settings: { pairedMonitor },
-    updateSettings,
-  } = useSettings();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openPairing(): void {
-    navigation.navigate('PairMonitor');
-  }
-
-  return (
-    <>
-      <ListRow
-        icon="heart"
-        iconColor="zone5Text"
-        title="Heart rate monitor"
-        subtitle={pairedMonitor?.name ?? 'Not paired'}
-        onPress={pairedMonitor ? () => setIsSheetOpen(true) : openPairing}
-      />
-      <ActionSheet
-        title="Heart rate monitor"
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        actions={[
-          { icon: 'bluetooth', title: 'Change monitor', onPress: openPairing },
-          {
-            icon: 'close-circle',
-            title: 'Forget this monitor',
-            isDestructive: true,
-            onPress: () => updateSettings({ pairedMonitor: null }).catch(showError),
-          },
-        ]}
       />
     </>
   );

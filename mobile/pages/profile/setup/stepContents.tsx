@@ -104,14 +104,22 @@ export function WeightStep({ form, units, onUnitsChange }: StepContentProps): Re
 
 export function RestingHrStep({ form }: StepContentProps): ReactNode {
   return (
-    <FigureField
-      control={form.control}
-      name="restingHr"
-      label="Resting heart rate"
-      caption="beats per minute"
-      range={RESTING_HR_RANGE}
-      startValue={TYPICAL_ADULT.restingHr}
-    />
+    <>
+      <FigureField
+        control={form.control}
+        name="restingHr"
+        label="Resting heart rate"
+        caption="beats per minute"
+        range={RESTING_HR_RANGE}
+        startValue={TYPICAL_ADULT.restingHr}
+      />
+      <Banner
+        icon="bulb"
+        color="primaryText"
+        title="Find yours"
+        message="Before you get up, count your pulse for 30 seconds and double it. Many watches show it too."
+      />
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
+import { IntroCard } from '@/components/ui/IntroCard';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -14,7 +15,6 @@ import type { ScreenProps } from '@/navigation/stack';
 import type { MonitorDevice } from '@/services/heartRateMonitor';
 
 import { MonitorCard } from './MonitorCard';
-import { MonitorIntroCard } from './MonitorIntroCard';
 import { NearbyMonitors } from './NearbyMonitors';
 
 const PAIRING_TIPS: ListRowProps[] = [
@@ -55,7 +55,7 @@ export function PairMonitorScreen({ navigation }: ScreenProps<'PairMonitor'>): R
       icon: 'bluetooth',
       title: 'Forget this monitor?',
       message: 'Exerta will stop connecting to it. You can pair it again at any time.',
-      confirmLabel: 'Forget',
+      confirmLabel: 'Yes, forget it',
       isDestructive: true,
     });
     if (isConfirmed) savePairedMonitor(null);
@@ -74,7 +74,8 @@ export function PairMonitorScreen({ navigation }: ScreenProps<'PairMonitor'>): R
             action={{ label: 'Forget', onPress: forgetMonitor }}
           />
         ) : (
-          <MonitorIntroCard
+          <IntroCard
+            icon="heart"
             title="Put your monitor on"
             message="Exerta uses Bluetooth to find it and read your heart rate."
           />

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { IntroCard } from '@/components/ui/IntroCard';
 import { useBluetoothStatus } from '@/hooks/useHeartRateMonitor';
 import { useSettings } from '@/hooks/useSettings';
 import type { MonitorDevice } from '@/services/heartRateMonitor';
 
 import { BluetoothBanner } from '../monitor/BluetoothBanner';
 import { MonitorCard } from '../monitor/MonitorCard';
-import { MonitorIntroCard } from '../monitor/MonitorIntroCard';
 
 /** Uses Bluetooth only with a paired monitor, so a user without one sees no permission prompt. */
 export function MonitorSection(): ReactNode {
@@ -20,7 +20,8 @@ export function MonitorSection(): ReactNode {
     return <PairedMonitor key={pairedMonitor.id} device={pairedMonitor} onChange={openPairing} />;
   }
   return (
-    <MonitorIntroCard
+    <IntroCard
+      icon="heart"
       title="See your effort live"
       message="Or start without a monitor and estimate your effort afterwards.">
       <Button
@@ -31,7 +32,7 @@ export function MonitorSection(): ReactNode {
         onPress={openPairing}
         className="mt-1"
       />
-    </MonitorIntroCard>
+    </IntroCard>
   );
 }
 

@@ -23,7 +23,7 @@ export function PlanPicker({ hasSelection, onSelect }: PlanPickerProps): ReactNo
       {!hasSelection && (
         <Card>
           <ListRow
-            icon="list"
+            icon="clipboard"
             iconColor="violetText"
             title="Follow a plan"
             subtitle="A target for every step"
@@ -35,7 +35,7 @@ export function PlanPicker({ hasSelection, onSelect }: PlanPickerProps): ReactNo
         {plans.map(({ id, title, steps }) => (
           <ListRow
             key={id}
-            icon="list"
+            icon="clipboard"
             iconColor="violetText"
             title={title}
             subtitle={formatPlanSummary(steps)}

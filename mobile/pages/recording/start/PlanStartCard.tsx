@@ -28,7 +28,7 @@ export function PlanStartCard({
   return (
     <Card>
       <ListRow
-        icon="list"
+        icon="clipboard"
         iconColor="violetText"
         title={plan.title}
         subtitle={formatPlanSummary(steps)}

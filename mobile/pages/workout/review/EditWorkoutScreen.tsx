@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +15,9 @@ import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useUpdateWorkout } from '@/hooks/useWorkoutMutations';
 import { useWorkout } from '@/hooks/useWorkouts';
 import type { ScreenProps } from '@/navigation/stack';
+
+import { WorkoutFigures } from '../WorkoutFigures';
+import { WorkoutHeading } from './WorkoutHeading';
 
 /** Opens from the review, which has already loaded the workout. */
 export function EditWorkoutScreen({ route }: ScreenProps<'EditWorkout'>): ReactNode {
@@ -55,6 +59,10 @@ function EditWorkoutForm({ workout }: { workout: Workout }): ReactNode {
         </>
       }>
       <ScrollContent>
+        <Card>
+          <WorkoutHeading workout={workout} />
+          <WorkoutFigures workout={workout} />
+        </Card>
         <FormTextField
           control={control}
           name="title"

@@ -19,6 +19,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 
 const SECONDARY_METRICS: Metric[] = ['effort', 'hr', 'speedMps'];
+/** Almost every recording waits a second or two for its first reading. */
+const MIN_REPORTED_GAP_SEC = 5;
 
 interface TimelineCardProps {
   timeline: Timeline;
@@ -72,7 +74,7 @@ export function TimelineCard({ timeline, format }: TimelineCardProps): ReactNode
           {metric === 'effort' && targets.length > 0 && (
             <LegendItem label="Target range" swatchClassName="bg-violet/40" />
           )}
-          {(metric === 'effort' || metric === 'hr') && gapSec > 0 && (
+          {(metric === 'effort' || metric === 'hr') && gapSec >= MIN_REPORTED_GAP_SEC && (
             <LegendItem
               label={`No heart rate for ${formatElapsedTime(gapSec)}`}
               swatchClassName="bg-muted/30"

@@ -28,8 +28,10 @@ export function WorkoutHeading({ workout }: { workout: ReviewedWorkout }): React
           </Text>
           <SyncTag size="small" entityId={workout.id} />
         </View>
-        <View className="flex-row flex-wrap">
-          <Text variant="label" color="muted">{`${formatRecordingTitle(workout)} · `}</Text>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="label" weight="semibold">
+            {formatRecordingTitle(workout)}
+          </Text>
           <Text variant="label" color="muted">
             {formatStart(workout, today)}
           </Text>

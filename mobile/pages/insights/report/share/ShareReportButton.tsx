@@ -44,7 +44,7 @@ export function ShareReportButton({ insight }: { insight: InsightDetail }): Reac
             onPress={() => systemShare.mutate(undefined, { onError: showError })}
           />
           <Button
-            label="Post to feed"
+            label="Share to feed"
             className="grow"
             isLoading={feedShare.isPending}
             onPress={() => feedShare.mutate(undefined, { onError: showError })}

@@ -21,3 +21,13 @@ test('sign-in screens', async ({ app, captureScreen }) => {
   await expect(app.getByText('Check your email')).toBeVisible();
   await captureScreen('sign-up-code');
 });
+
+test('password reset', async ({ app, captureScreen }) => {
+  await app.openSignedOut();
+  await app.pressButton('Sign in');
+  await app.fillField('Email', 'maya@example.com');
+  await app.pressButton('Forgot password?');
+  await app.pressButton('Send code');
+  await expect(app.getByText('Check your email')).toBeVisible();
+  await captureScreen('reset-password');
+});

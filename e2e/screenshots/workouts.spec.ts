@@ -83,6 +83,10 @@ test('Review of a long ride with targets, in imperial units', async ({ app, capt
 
   await scrollToText(app, 'Heart rate');
   await captureScreen('review-target');
+
+  await app.pressButton('Compare');
+  await expect(app.getByText('Nothing to compare yet')).toBeVisible();
+  await captureScreen('compare-empty');
 });
 
 test('Compare', async ({ app, captureScreen }) => {

@@ -70,3 +70,9 @@ it('shows no speed or signal once fixes stop arriving', () => {
     hasGpsSignal: false,
   });
 });
+
+it('averages speed over whole seconds, as the saved workout does', () => {
+  const tracker = trackEvents([buildEvent(0, buildFix(0)), buildEvent(4.5, buildFix(12))]);
+
+  expect(tracker.getFigures().avgSpeedMps).toBe(3);
+});

@@ -7,6 +7,7 @@ import { RouteTracker } from './RouteTracker';
 import { getStrideM, type RecordingSetup } from './setup';
 import { calculateRecentRate, interpolatePerSecond, type TimedValue } from './timedValues';
 import { MAX_DISTANCE_M, MAX_STEP_COUNT, type Sample } from '../schemas/timeline';
+import { calculateAverageSpeed } from '../workout/distances';
 
 const GPS_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -87,12 +88,12 @@ export class MovementTracker {
   }
 
   getFigures(): MovementFigures {
-    const { activeMs, elapsedMs, isPaused } = this.time;
+    const { activeMs, durationSec, elapsedMs, isPaused } = this.time;
     const { points, gainM } = this.elevation;
-    const distanceM = this.distancePoints.at(-1)?.value;
+    const distanceM = roundOptional(this.distancePoints.at(-1)?.value, 1) ?? null;
     return {
-      distanceM: roundOptional(distanceM, 1) ?? null,
-      avgSpeedMps: distanceM && activeMs > 0 ? (distanceM * SECOND_MS) / activeMs : null,
+      distanceM,
+      avgSpeedMps: calculateAverageSpeed({ distanceM, durationSec }),
       speedMps: isPaused ? null : calculateRecentRate(this.distancePoints, activeMs),
       steps: roundOptional(this.stepPoints.at(-1)?.value, 0) ?? null,
       elevGainM: points.length === 0 ? null : roundTo(Math.min(gainM, MAX_DISTANCE_M), 1),

@@ -38,7 +38,13 @@ export function EmptyState({
       <Text color="muted" className="max-w-80 text-center">
         {message}
       </Text>
-      {action && <Button {...action} className="mt-2 self-stretch" />}
+      {action && (
+        <Button
+          {...action}
+          variant={isError ? 'raised' : 'primary'}
+          className="mt-2 self-stretch"
+        />
+      )}
     </View>
   );
 }

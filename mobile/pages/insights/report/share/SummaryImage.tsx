@@ -47,7 +47,10 @@ export function SummaryImage({ insight }: { insight: InsightDetail }): ReactNode
         ))}
       </View>
       <View className="flex-row flex-wrap gap-x-7 gap-y-2">
-        <ImageStat label="Workouts" value={formatNumber(totals.workoutCount)} />
+        <ImageStat
+          label={totals.workoutCount === 1 ? 'Workout' : 'Workouts'}
+          value={formatNumber(totals.workoutCount)}
+        />
         <ImageStat label="Time" value={formatDuration(totals.durationSec)} />
         {totals.distanceM > 0 && (
           <ImageStat label="Distance" value={formatReportDistance(totals.distanceM, units)} />

@@ -1,4 +1,5 @@
 import { calculateSum } from '../math';
+import { calculatePercentages } from '../percentages';
 import type { AnalyzedWorkout } from './workoutMetrics';
 import type { ReportDetails } from '../schemas/insightReport';
 import { isEstimated } from '../workout/timeline';
@@ -25,16 +26,8 @@ export function isSensorCoverageLow({ measuredSec, noSignalSec }: Coverage): boo
 
 /** Formats as "88% measured · 11% estimated · 1% no signal", without the shares of 0%. */
 export function formatCoverage({ measuredSec, estimatedSec, noSignalSec }: Coverage): string {
-  const totalSec = measuredSec + estimatedSec + noSignalSec;
-  // Rounding the running total makes the shares add up to 100.
-  const measuredPct = Math.round((100 * measuredSec) / totalSec);
-  const withEffortPct = Math.round((100 * (measuredSec + estimatedSec)) / totalSec);
-  return [
-    { percent: measuredPct, label: 'measured' },
-    { percent: withEffortPct - measuredPct, label: 'estimated' },
-    { percent: 100 - withEffortPct, label: 'no signal' },
-  ]
-    .filter(({ percent }) => percent > 0)
-    .map(({ percent, label }) => `${percent}% ${label}`)
+  const percentages = calculatePercentages([measuredSec, estimatedSec, noSignalSec]);
+  return ['measured', 'estimated', 'no signal']
+    .flatMap((label, index) => (percentages[index] ? `${percentages[index]}% ${label}` : []))
     .join(' · ');
 }

@@ -1,5 +1,6 @@
 import { formatElapsedTime } from '@exerta/domain/format';
 import { sumBy } from '@exerta/domain/math';
+import { calculatePercentages } from '@exerta/domain/percentages';
 import type { Timeline } from '@exerta/domain/schemas/timeline';
 import { calculateTargetTime } from '@exerta/domain/workout/targetTime';
 import { getZoneValue, ZONE_NUMBERS, ZONES, type ZoneValues } from '@exerta/domain/zones';
@@ -42,11 +43,12 @@ function TimeShareCard({ title, shares }: { title: string; shares: TimeShare[] }
   const textScale = useTextScale('compactLabel');
   const totalSec = sumBy(shares, (share) => share.durationSec);
   if (totalSec === 0) return null;
+  const percentages = calculatePercentages(shares.map((share) => share.durationSec));
   return (
     <Card title={title}>
-      {shares.map(({ label, durationSec, color }) => {
+      {shares.map(({ label, durationSec, color }, index) => {
         const time = formatElapsedTime(durationSec);
-        const percentage = `${Math.round((100 * durationSec) / totalSec)}%`;
+        const percentage = `${percentages[index]}%`;
         return (
           <View
             key={label}

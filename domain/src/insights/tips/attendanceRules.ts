@@ -45,7 +45,7 @@ export const ATTENDANCE_RULES = [
     matchWeek: ({ priorStats }) => (priorStats.lastWorkoutDate === null ? {} : null),
     renderTip: (_, summary) => ({
       title: 'Your starting point',
-      text: `You earned ${describeWeekTotals(summary)} in your first week. From here, your reports compare you only with yourself. Do the same again before you add more.`,
+      text: `You earned ${describeWeekTotals(summary)} in your first week. From here, your reports compare you only with yourself. Do the same again before you add more: that meets your first target with room to spare.`,
     }),
   }),
 

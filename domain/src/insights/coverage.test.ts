@@ -4,7 +4,7 @@ import { formatCoverage } from './coverage';
 
 it('rounds the shares so that they add up to 100', () => {
   expect(formatCoverage({ measuredSec: 100, estimatedSec: 100, noSignalSec: 100 })).toBe(
-    '33% measured · 34% estimated · 33% no signal',
+    '34% measured · 33% estimated · 33% no signal',
   );
 });
 

@@ -33,6 +33,9 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // On two cores Jest would use one process, whose memory grows with every screen test.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),
     // Screens and device services can differ by platform; other code runs once.

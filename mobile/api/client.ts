@@ -77,7 +77,7 @@ function isCurrentTokenRefused(api: ApiClient, error: unknown): boolean {
   );
 }
 
-/** Posts a large body. It times out after 10 s without progress, however long it takes in total. */
+/** Posts a large body. It times out 10 s after the bytes reported so far should have been sent. */
 export async function postUpload<Result>(
   api: ApiClient,
   url: string,

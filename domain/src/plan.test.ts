@@ -3,7 +3,15 @@ import { expect, it } from 'vitest';
 import { formatPlanSummary, formatStepGoal, getStepZone } from './plan';
 
 function buildStep(fields) {
-  return { id: 'step', name: 'Step', durationSec: null, reps: null, targetLow: 50, targetHigh: 60, ...fields };
+  return {
+    id: 'step',
+    name: 'Step',
+    durationSec: null,
+    reps: null,
+    targetLow: 50,
+    targetHigh: 60,
+    ...fields,
+  };
 }
 
 it.each([

@@ -33,14 +33,12 @@ export type SharedSample = Sample & { speedMps?: number };
 export const sharedWorkoutDetailSchema = sharedWorkoutSchema.extend({
   ...timelineSchema.shape,
   samples: z.array(
-    sampleSchema
-      .omit({ hr: true })
-      .extend({
-        lat: offsetSchema,
-        lon: offsetSchema,
-        altM: offsetSchema,
-        speedMps: z.number().optional(),
-      }),
+    sampleSchema.omit({ hr: true }).extend({
+      lat: offsetSchema,
+      lon: offsetSchema,
+      altM: offsetSchema,
+      speedMps: z.number().optional(),
+    }),
   ),
 });
 export type SharedWorkoutDetail = z.infer<typeof sharedWorkoutDetailSchema>;

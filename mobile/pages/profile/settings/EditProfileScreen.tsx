@@ -22,7 +22,11 @@ export function EditProfileScreen(): ReactNode {
   const { value: sex, onChange: setSex } = useController({ control, name: 'sex' }).field;
   const hasLargeText = useWindowDimensions().fontScale > 1.1;
   const pairClassName = hasLargeText ? 'gap-3' : 'flex-row gap-3';
-  const numberField = { control, inputMode: 'numeric', className: hasLargeText ? '' : 'flex-1' } as const;
+  const numberField = {
+    control,
+    inputMode: 'numeric',
+    className: hasLargeText ? '' : 'flex-1',
+  } as const;
 
   return (
     <SettingsForm

@@ -29,7 +29,7 @@ export function ChallengeScreen({ route }: ScreenProps<'Challenge'>): ReactNode 
   const participants = useParticipants(challengeId);
   const isCreator = query.data?.creator?.id === userId;
 
-  function refetch(): Promise<unknown> {
+  function refetchQueries(): Promise<unknown> {
     return Promise.all([query.refetch(), participants.refetch()]);
   }
 
@@ -46,7 +46,7 @@ export function ChallengeScreen({ route }: ScreenProps<'Challenge'>): ReactNode 
         <QueryContent query={query} skeletonHeights={[180, 200, 72]}>
           {(challenge) => (
             <PagedList
-              list={{ ...participants, refetch }}
+              list={{ ...participants, refetch: refetchQueries }}
               skeletonHeight={72}
               keyExtractor={(participant) => participant.userId}
               renderItem={({ item }) => <ParticipantRow challenge={challenge} participant={item} />}
